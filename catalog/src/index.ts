@@ -1,0 +1,2 @@
+export { LineupError } from './lineups/lineup-error';
+export { loadStyles } from './lineups/load-styles';
