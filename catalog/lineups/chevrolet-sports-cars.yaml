@@ -144,11 +144,14 @@ models:
       - years: 2020-2027
         body: [2D Coupe, 2D Convertible]
         drive: RWD
-        engine: 6.2L V8
+        engine: [6.2L V8 (2020-2026), 6.7L V8 (2027)]
         series:
           - Stingray 1LT
           - Stingray 2LT
           - Stingray 3LT
+          - Grand Sport 1LT (2027)
+          - Grand Sport 2LT (2027)
+          - Grand Sport 3LT (2027)
           - { name: E-Ray 1LZ (2024-2026), drive: AWD, engine: 6.2L V8 Hybrid }
           - { name: E-Ray 2LZ (2024-2026), drive: AWD, engine: 6.2L V8 Hybrid }
           - { name: E-Ray 3LZ (2024-2026), drive: AWD, engine: 6.2L V8 Hybrid }

@@ -35,17 +35,17 @@ models:
           - { name: LT (1995-2002), body: 4D SUV }
           - { name: LT (1995-1997), body: 4D SUV, drive: AWD }
           - { name: TrailBlazer (1999-2001), body: 4D SUV }
-      - years: 2019-2026
+      - years: 2019-2027
         body: 4D SUV
         drive: [FWD, AWD]
         engine: 3.6L V6
         series:
           - { name: L (2019-2021), drive: FWD, engine: 2.5L I4 }
           - { name: 1LT (2019-2021), drive: FWD, engine: 2.5L I4 }
-          - { name: 2LT, engine: [2.0L I4 Turbo (2020-2026), 3.6L V6] }
-          - { name: 3LT, engine: [2.0L I4 Turbo (2020-2026), 3.6L V6] }
+          - { name: 2LT, engine: [2.0L I4 Turbo (2020-2027), 3.6L V6] }
+          - { name: 3LT, engine: [2.0L I4 Turbo (2020-2027), 3.6L V6] }
           - RS
-          - { name: Premier, engine: [2.0L I4 Turbo (2021-2026), 3.6L V6] }
+          - { name: Premier, engine: [2.0L I4 Turbo (2021-2027), 3.6L V6] }
   - model: Blazer EV
     class: suv
     generations:
@@ -452,3 +452,25 @@ models:
           - RS
           - Premier
           - High Country
+  - model: Trax
+    class: suv
+    generations:
+      - years: 2015-2022
+        body: 4D SUV
+        drive: [FWD, AWD]
+        engine: 1.4L I4 Turbo
+        series:
+          - LS
+          - LT
+          - LTZ (2015-2016)
+          - Premier (2017-2020)
+      - years: 2024-2027
+        body: 4D SUV
+        drive: FWD
+        engine: 1.2L I3 Turbo
+        series:
+          - LS
+          - 1RS
+          - LT
+          - 2RS
+          - ACTIV

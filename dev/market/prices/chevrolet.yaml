@@ -91,7 +91,7 @@ models:
   Corvette:
     segment: sports
     retention: very-high
-    new: { 1981: [16300, 16300], 1984: [21800, 21800], 1997: [37500, 37500], 2009: [48600, 56000], 2014: [51000, 62000], 2020: [59000, 71000], 2026: [70000, 82000] }
+    new: { 1981: [16300, 16300], 1984: [21800, 21800], 1997: [37500, 37500], 2009: [48600, 56000], 2014: [51000, 62000], 2017: [55500, 75000], 2019: [55900, 76000], 2020: [59000, 71000], 2026: [70000, 82000], 2027: [71000, 98000] }
     premium: { ZR-1: 1.85, Callaway Twin Turbo: 1.8, Z06: 1.3, Z06 1LZ: 1.6, Z06 2LZ: 1.7, Z06 3LZ: 1.8, 427 1SA: 1.55, 427 1SB: 1.7, 427 1SC: 1.8, E-Ray 1LZ: 1.55, E-Ray 2LZ: 1.63, E-Ray 3LZ: 1.7, ZR1 1ZR: 2.2, ZR1 3ZR: 2.4, ZR1 1LZ: 2.6, ZR1 3LZ: 2.75, ZR1X 1LZ: 2.95, ZR1X 3LZ: 3.1 }
     collectible:
       - { years: 1982, series: Collector Edition, retail: 23000 }
@@ -320,6 +320,7 @@ models:
   Trailblazer EXT: { segment: suv, retention: low, new: { 2002: [30800, 30800], 2004: [29800, 35000], 2006: [26300, 29000] } }
   Traverse: { segment: suv, retention: average, new: { 2009: [28300, 39100], 2017: [28700, 42200], 2018: [29900, 51900], 2023: [34500, 52000], 2026: [40700, 55100] } }
   Traverse Limited: { segment: suv, retention: average, new: { 2024: [34500, 52000] } }
+  Trax: { segment: suv, retention: average, new: { 2015: [20100, 25000], 2020: [21300, 27800], 2022: [21400, 23200], 2024: [20400, 23900], 2026: [21700, 25400] } }
   Uplander: { segment: minivan, retention: low, new: { 2005: [20700, 28700], 2008: [21900, 29100] } }
   V10:
     segment: pickup
