@@ -1,0 +1,15 @@
+make: Pagani
+models:
+  - model: Huayra
+    class: car
+    generations:
+      - years: 2014-2023
+        drive: RWD
+        engine: 6.0L V12 Turbo
+        series:
+          - { name: Base (2014), body: 2D Coupe }
+          - { name: Base (2016), body: 2D Coupe }
+          - { name: BC (2017), body: 2D Coupe }
+          - { name: Roadster (2018), body: 2D Roadster }
+          - { name: Roadster BC (2020), body: 2D Roadster }
+          - { name: Codalunga (2023), body: 2D Coupe }
