@@ -1,0 +1,42 @@
+import { connectDatabase, type DatabaseConnection } from './db/connection';
+import { migrateDatabase } from './db/migrate';
+import type { Mailer } from './mail/mailer';
+import {
+  type Authenticator,
+  type AuthRealm,
+  createAuthenticator,
+} from './services/accounts/authenticator';
+import { createSignInLimiter, type SignInLimiter } from './services/accounts/sign-in-limiter';
+import type { Settings } from './settings';
+
+const DEALER_REALM: AuthRealm = {
+  sessionTable: 'auth_session',
+  verificationTable: 'auth_verification',
+  sessionLifetimeSeconds: 90 * 24 * 60 * 60,
+  isExtendedByUse: true,
+};
+
+/** The dependencies of routers and services. */
+export interface ServerContext extends DatabaseConnection {
+  settings: Settings;
+  mailer: Mailer;
+  dealerAuthenticator: Authenticator;
+  signInLimiter: SignInLimiter;
+}
+
+/** Connects to the database and migrates it. The caller closes `pool`. */
+export async function createServerContext(
+  settings: Settings,
+  mailer: Mailer,
+): Promise<ServerContext> {
+  const { db, pool } = connectDatabase(settings.DATABASE_URL);
+  await migrateDatabase(db);
+  return {
+    db,
+    pool,
+    settings,
+    mailer,
+    dealerAuthenticator: createAuthenticator(db, settings, DEALER_REALM),
+    signInLimiter: createSignInLimiter(pool, settings),
+  };
+}

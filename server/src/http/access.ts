@@ -1,0 +1,59 @@
+import type { User } from '@laneworth/core/accounts';
+import { ApiError } from '@laneworth/core/errors';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import type { ServerContext } from '../context';
+import { findProfile } from '../services/accounts/profiles';
+import { enforceRateLimit } from '../services/rate-limit';
+
+export type Access = 'public' | 'signedIn' | 'approved';
+
+/** The access of a route that declares none. */
+export const DEFAULT_ACCESS: Access = 'approved';
+
+/** For each server process. A first sync makes several hundred requests. */
+const MAX_REQUESTS_PER_USER_PER_MINUTE = 3000;
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    /** Set on every route that is not public. */
+    user: User;
+  }
+}
+
+export function getBearerToken(request: FastifyRequest): string {
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw new ApiError('unauthenticated', 'Sign in to continue.');
+  return token;
+}
+
+async function requireApproval({ db }: ServerContext, user: User): Promise<void> {
+  const profile = await findProfile(db, user.id);
+  if (profile?.status === 'suspended')
+    throw new ApiError('suspended', 'This account is suspended.');
+  if (profile?.status !== 'approved')
+    throw new ApiError('forbidden', 'This account is not approved.');
+}
+
+export function registerAccessControl(app: FastifyInstance, context: ServerContext): void {
+  const userLimiter = new RateLimiterMemory({
+    points: MAX_REQUESTS_PER_USER_PER_MINUTE,
+    duration: 60,
+  });
+
+  app.decorateRequest('user');
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'private, no-store');
+    const access = request.routeOptions.config.access ?? DEFAULT_ACCESS;
+    if (access === 'public' || request.is404) return;
+
+    const user = await context.dealerAuthenticator.findUser(getBearerToken(request));
+    if (!user) throw new ApiError('unauthenticated', 'Your sign-in has ended. Sign in again.');
+    await enforceRateLimit(userLimiter, user.id);
+    if (access === 'approved') await requireApproval(context, user);
+    request.user = user;
+  });
+}

@@ -1,0 +1,25 @@
+import { ApiError, type ErrorBody } from '@laneworth/core/errors';
+import type { FastifyError, FastifyInstance } from 'fastify';
+
+function toApiError(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.statusCode === 413) return new ApiError('too_large', error.message);
+  if (error.statusCode === 415) return new ApiError('unsupported_media_type', error.message);
+  if (error.statusCode && error.statusCode < 500)
+    return new ApiError('invalid_request', error.message);
+  return new ApiError('internal', 'Something went wrong on our side. Try again.');
+}
+
+export function registerErrorHandlers(app: FastifyInstance): void {
+  app.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
+    const { code, message, statusCode } = toApiError(error);
+    if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
+    if ('retryAfterSeconds' in error) reply.header('retry-after', error.retryAfterSeconds);
+    const body: ErrorBody = { service: 'laneworth', code, message, requestId: request.id };
+    return reply.status(statusCode).send(body);
+  });
+
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'No route matches this method and path.');
+  });
+}

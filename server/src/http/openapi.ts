@@ -1,0 +1,39 @@
+import swagger from '@fastify/swagger';
+import { errorBodySchema } from '@laneworth/core/errors';
+import type { FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import packageJson from '../../package.json';
+import { type Access, DEFAULT_ACCESS } from './access';
+
+const SECURITY_REQUIREMENTS: Record<Access, Record<string, string[]>[]> = {
+  public: [],
+  signedIn: [{ sessionToken: [] }],
+  approved: [{ sessionToken: [] }],
+};
+
+/** Serves GET /openapi.json. Each operation states its access rule in `x-access`. */
+export async function registerOpenApi(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Laneworth API', version: packageJson.version },
+      components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform(input) {
+      const access = input.route.config?.access ?? DEFAULT_ACCESS;
+      const schema = {
+        ...input.schema,
+        'x-access': access,
+        security: SECURITY_REQUIREMENTS[access],
+        response: { ...(input.schema?.response as object | undefined), default: errorBodySchema },
+      };
+      return jsonSchemaTransform({ ...input, schema });
+    },
+  });
+
+  app.get(
+    '/openapi.json',
+    { config: { access: 'public' }, schema: { summary: 'This reference' } },
+    () => app.swagger(),
+  );
+}

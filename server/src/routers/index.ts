@@ -1,0 +1,6 @@
+import type { Router } from '../http/router';
+import { authRouter } from './auth';
+import { healthRouter } from './health';
+import { profileRouter } from './profile';
+
+export const ROUTERS: readonly Router[] = [healthRouter, authRouter, profileRouter];
