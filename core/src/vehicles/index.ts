@@ -1,2 +1,3 @@
-export * from './style';
+export * from './nameplate';
 export * from './silhouette';
+export * from './style';
