@@ -207,12 +207,11 @@ models:
         series:
           - Base
           - Special Edition (2013-2014)
-          # SH-AWD is a series here: it has its own engine and equipment.
-          - { name: SH-AWD, drive: AWD, engine: 3.7L V6 }
+          - { name: Base, drive: AWD, engine: 3.7L V6 }
           - Technology Package
-          - { name: SH-AWD Technology Package, drive: AWD, engine: 3.7L V6 }
+          - { name: Technology Package, drive: AWD, engine: 3.7L V6 }
           - Advance Package (2012-2014)
-          - { name: SH-AWD Advance Package (2012-2014), drive: AWD, engine: 3.7L V6 }
+          - { name: Advance Package (2012-2014), drive: AWD, engine: 3.7L V6 }
   - model: TLX
     class: car
     generations:

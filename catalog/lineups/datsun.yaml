@@ -58,7 +58,7 @@ models:
         drive: [2WD, 4WD]
         engine: [2.2L I4, 2.4L I4 (1983)]
         series:
-          - { name: Base, body: Regular Cab, drive: 2WD }
+          - { name: Base, body: Regular Cab, drive: 2WD, engine: [2.0L I4 (1983), 2.2L I4, 2.4L I4 (1983)] }
           - Deluxe
           - { name: Deluxe, drive: 2WD, engine: [2.2L I4 Diesel, 2.5L I4 Diesel (1983)] }
           - { name: GL (1981-1982), body: King Cab, drive: 2WD }

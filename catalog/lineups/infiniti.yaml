@@ -164,7 +164,7 @@ models:
         engine: 3.0L V6 Turbo
         series:
           - { name: 2.0t (2017), engine: 2.0L I4 Turbo }
-          - { name: 2.0t Pure (2018), engine: 2.0L I4 Turbo }
+          - { name: 2.0t Pure (2018-2019), engine: 2.0L I4 Turbo }
           - { name: 2.0t Premium (2017), engine: 2.0L I4 Turbo }
           - { name: 2.0t Luxe (2018), engine: 2.0L I4 Turbo }
           - 3.0t Pure (2019-2022)

@@ -23,7 +23,7 @@ models:
         body: 2D Pickup
         drive: 4WD
         series:
-          - { name: DL (1981-1983), engine: [1.6L H4 (1981), 1.8L H4 (1982-1983)] }
+          - { name: DL (1981-1983), engine: 1.8L H4 }
           - { name: GL, engine: [1.8L H4, 1.8L H4 Turbo (1983-1984)] }
   - model: BRZ
     class: car
@@ -77,7 +77,7 @@ models:
       - years: 1981-1984
         series:
           - { name: Base, body: [2D Hatchback, 2D Coupe, 4D Sedan], drive: FWD, engine: [1.6L H4, 1.8L H4 (1983-1984)] }
-          - { name: Base, body: 4D Wagon, drive: [FWD, 4WD], engine: [1.6L H4 (1981), 1.8L H4 (1982-1984)] }
+          - { name: Base, body: 4D Wagon, drive: [FWD, 4WD], engine: 1.8L H4 }
       - years: 1985-1989
         engine: 1.8L H4
         series:
@@ -419,7 +419,7 @@ models:
         body: 2D Hatchback
         series:
           - { name: Base, drive: FWD, engine: 1.6L H4 }
-          - { name: Base (1981-1983), drive: 4WD, engine: [1.6L H4 (1981), 1.8L H4 (1982-1983)] }
+          - { name: Base (1981-1983), drive: 4WD, engine: 1.8L H4 }
   - model: SVX
     class: car
     generations:

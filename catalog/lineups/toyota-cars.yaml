@@ -98,9 +98,10 @@ models:
         engine: [2.4L I4 (2007-2009), 2.5L I4 (2010-2011), 3.5L V6]
         series:
           - { name: CE (2007), engine: 2.4L I4 }
-          - { name: Base, engine: [2.4L I4 (2008-2009), 2.5L I4 (2010-2011), 2.4L I4 Hybrid] }
+          - { name: Base (2008-2011), engine: [2.4L I4 (2008-2009), 2.5L I4 (2010-2011)] }
           - LE
           - SE
+          - { name: Hybrid, engine: 2.4L I4 Hybrid }
           - XLE
       - years: 2012-2017
         body: 4D Sedan
