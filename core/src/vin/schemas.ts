@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { VIN_REGEX } from './alphabet';
+
+export const vinSchema = z
+  .string()
+  .regex(VIN_REGEX, 'A VIN has 17 letters and digits, and no I, O or Q');
+
+/** A field is null when unknown. `isCovered` is false for a vehicle known to be outside the catalog. */
+export const decodedVinSchema = z.object({
+  year: z.number().int().nullable(),
+  make: z.string().nullable(),
+  model: z.string().nullable(),
+  isCovered: z.boolean(),
+});
+
+export type DecodedVin = z.infer<typeof decodedVinSchema>;
