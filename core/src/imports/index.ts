@@ -1,0 +1,4 @@
+export * from './kinds';
+export * from './preview';
+export * from './problem';
+export * from './publication';
