@@ -16,7 +16,7 @@ import { toEpochDay } from './lib/epoch-day';
 import { loadPriceBook } from './pricing/price-book';
 import { priceStyles } from './pricing/priced-style';
 import { calculateFigures } from './values/figures';
-import { isRepricingDay } from './values/schedule';
+import { listRepricedIndexes } from './values/schedule';
 import { calculateRetailAverage, createStyleProfile } from './values/style-profile';
 
 /** Each `styleIndex` is an index into the array given to `createSampleMarket`. */
@@ -38,20 +38,12 @@ export interface SampleMarket {
  */
 export function createSampleMarket(styles: readonly VehicleStyle[]): SampleMarket {
   const profiles = priceStyles(styles, loadPriceBook()).map(createStyleProfile);
-
-  function listRepricedStyleIndexes(date: CalendarDate): number[] {
-    const day = toEpochDay(date);
-    const styleIndexes: number[] = [];
-    profiles.forEach(({ schedule }, styleIndex) => {
-      if (isRepricingDay(schedule, day)) styleIndexes.push(styleIndex);
-    });
-    return styleIndexes;
-  }
+  const firstMonthlyDays = profiles.map(({ firstMonthlyDay }) => firstMonthlyDay);
 
   return {
     getFigures: (styleIndex, date) =>
       calculateFigures(calculateRetailAverage(getElement(profiles, styleIndex), toEpochDay(date))),
-    listRepricedStyleIndexes,
+    listRepricedStyleIndexes: (date) => listRepricedIndexes(firstMonthlyDays, toEpochDay(date)),
     getMileageRule: (styleIndex) => getMileageRule(getElement(profiles, styleIndex)),
     listOptions: (styleIndex) => listOptions(getElement(profiles, styleIndex)),
     regionAdjustments: listRegionAdjustments(),

@@ -1,9 +1,9 @@
 import type { StyleProfile } from '../values/style-profile';
 import {
   canHaveSunroof,
+  hasRemovableTop,
   isBasicVehicle,
   isCargoVan,
-  isConvertibleSuv,
   isExotic,
   isPassengerMinivan,
   isPickup,
@@ -80,7 +80,7 @@ const UTILITY_OPTIONS: readonly OptionDefinition[] = [
     amount: 300,
     fitsVehicle: (profile) => isPickup(profile) || profile.segment === 'off-road',
   },
-  { code: 'HARDTOP', label: 'Hard Top', amount: 1300, fitsVehicle: isConvertibleSuv },
+  { code: 'HARDTOP', label: 'Hard Top', amount: 1300, fitsVehicle: hasRemovableTop },
   { code: 'SHELVES', label: 'Shelving and Partition', amount: 700, fitsVehicle: isCargoVan },
   { code: 'LADDER', label: 'Ladder Rack', amount: 300, fitsVehicle: isCargoVan },
   {

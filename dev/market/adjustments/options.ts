@@ -1,4 +1,5 @@
 import type { OptionAdjustment } from '@laneworth/core/valuation';
+import { createCurve, interpolate } from '../lib/math';
 import type { Segment } from '../pricing/price-schema';
 import { roundAmount } from '../values/figures';
 import type { StyleProfile } from '../values/style-profile';
@@ -11,6 +12,8 @@ import {
 
 const MAX_OPTION_COUNT = 9;
 const LUXURY_SEGMENTS: readonly Segment[] = ['luxury', 'luxury-suv', 'exotic'];
+/** The price when new, by model year. */
+const MIN_LUXURY_SPORTS_CAR_PRICE = createCurve({ 1981: 16_000, 1995: 33_000, 2027: 55_000 });
 const MIN_MIDDLE_POSITION = 0.15;
 const MIN_UPPER_POSITION = 0.7;
 
@@ -23,8 +26,14 @@ const VALUE_BANDS = [
 ];
 const LOWEST_BAND_SCALE = 0.2;
 
-function getEquipmentTier({ segment, seriesPosition }: StyleProfile): EquipmentTier {
-  if (LUXURY_SEGMENTS.includes(segment)) return 'luxury';
+function hasLuxuryEquipment({ style, segment, depreciation }: StyleProfile): boolean {
+  if (segment !== 'sports') return LUXURY_SEGMENTS.includes(segment);
+  return depreciation.newPrice >= interpolate(MIN_LUXURY_SPORTS_CAR_PRICE, style.year);
+}
+
+function getEquipmentTier(profile: StyleProfile): EquipmentTier {
+  const { segment, seriesPosition } = profile;
+  if (hasLuxuryEquipment(profile)) return 'luxury';
   if (seriesPosition >= MIN_UPPER_POSITION) return 'upper';
   return seriesPosition >= MIN_MIDDLE_POSITION && segment !== 'van' ? 'middle' : 'base';
 }

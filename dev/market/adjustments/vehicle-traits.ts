@@ -1,5 +1,6 @@
 import type { StyleProfile } from '../values/style-profile';
 
+const OPEN_JEEP_MODEL_PATTERN = /^(Wrangler|Gladiator|CJ|Scrambler)/;
 const LAST_BASIC_PICKUP_YEAR = 2004;
 const FIRST_TRUCK_SUNROOF_YEAR = 2002;
 
@@ -11,8 +12,8 @@ export function isSuv({ silhouette }: StyleProfile): boolean {
   return silhouette === 'suv' || silhouette === 'twoDoorSuv';
 }
 
-export function isConvertibleSuv({ style }: StyleProfile): boolean {
-  return style.bodyStyle.endsWith('Convertible SUV');
+export function hasRemovableTop({ style }: StyleProfile): boolean {
+  return style.bodyStyle.endsWith('Convertible SUV') || OPEN_JEEP_MODEL_PATTERN.test(style.model);
 }
 
 export function isCargoVan({ style }: StyleProfile): boolean {
@@ -36,14 +37,14 @@ export function isBasicVehicle(profile: StyleProfile): boolean {
   if (/Electric|Hybrid/.test(profile.style.engine)) return false;
   return (
     profile.segment === 'economy' ||
-    isConvertibleSuv(profile) ||
+    hasRemovableTop(profile) ||
     (isPickup(profile) && profile.style.year <= LAST_BASIC_PICKUP_YEAR)
   );
 }
 
 export function canHaveSunroof(profile: StyleProfile): boolean {
   const { style, silhouette } = profile;
-  if (isExotic(profile) || style.engine === 'Electric') return false;
+  if (isExotic(profile) || hasRemovableTop(profile) || style.engine === 'Electric') return false;
   if (silhouette === 'crewCab' || isPassengerMinivan(profile))
     return style.year >= FIRST_TRUCK_SUNROOF_YEAR;
   return !isPickup(profile) && !/Convertible|Roadster|Targa|Van|Cargo/.test(style.bodyStyle);

@@ -1,4 +1,5 @@
 import { type CalendarDate, formatCalendarDate } from '@laneworth/core/calendar';
+import { createWeightedSampler, type WeightedSampler } from '../lib/random';
 
 export interface Auction {
   id: string;
@@ -62,7 +63,10 @@ const AUCTIONS: readonly Auction[] = Object.entries(CITIES_BY_WEEKDAY).flatMap(
     })),
 );
 
-export function listAuctionsOnDate(date: CalendarDate): Auction[] {
+/** Samples the auctions that hold their sale on the weekday of `date`. */
+export function createAuctionSampler(date: CalendarDate): WeightedSampler<Auction> {
   const weekday = formatCalendarDate(date, 'EEEE');
-  return AUCTIONS.filter((auction) => auction.weekday === weekday);
+  const auctions = AUCTIONS.filter((auction) => auction.weekday === weekday);
+  const weights = auctions.map(({ weight }) => weight);
+  return createWeightedSampler(auctions, weights);
 }

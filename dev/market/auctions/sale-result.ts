@@ -19,7 +19,7 @@ type SaleResult = Pick<AuctionSale, 'mileage' | 'conditionGrade' | 'price'>;
 const MILEAGE_DEVIATION = createCurve({ 0: 0.5, 3: 0.36, 10: 0.26, 20: 0.22 });
 /** A collector vehicle's typical share of the expected miles, by Wholesale Average. */
 const COLLECTOR_MILEAGE_SHARE = createCurve({
-  5000: 0.85,
+  15_000: 0.7,
   30_000: 0.45,
   100_000: 0.2,
   1_000_000: 0.04,
@@ -33,7 +33,7 @@ const MIN_GRADE = 1;
 const MAX_GRADE = 5;
 
 /** The standard deviation of log price at a given mileage and grade, by Wholesale Average. */
-const PRICE_DEVIATION = createCurve({ 1500: 0.2, 7500: 0.11, 15_000: 0.07, 40_000: 0.045 });
+const PRICE_DEVIATION = createCurve({ 1500: 0.2, 7500: 0.12, 15_000: 0.079, 40_000: 0.05 });
 const BID_STEP = 50;
 
 /** @param gradeOffset The grade minus the typical grade, which Wholesale Average assumes. */

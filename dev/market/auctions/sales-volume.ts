@@ -1,6 +1,8 @@
+import { fileURLToPath } from 'node:url';
+import { readYamlFile } from '@laneworth/catalog';
+import { formatModelName } from '@laneworth/core/vehicles';
 import { z } from 'zod';
 import { getElement, groupBy, memoize } from '../lib/collections';
-import { readDataFile } from '../lib/data-file';
 import { type EpochDay, getAge } from '../lib/epoch-day';
 import { createCurve, interpolate } from '../lib/math';
 import { createWeightedSampler, type WeightedSampler } from '../lib/random';
@@ -8,12 +10,9 @@ import { type FactorTable, multiplyFactors } from '../pricing/configuration';
 import { positiveNumberSchema } from '../pricing/price-schema';
 import type { StyleProfile } from '../values/style-profile';
 
-type StyleSampler = WeightedSampler<StyleProfile>;
-
-/** The nameplates of one model year, each with the sampler of its styles. */
 export interface YearVolume {
   year: number;
-  nameplates: WeightedSampler<{ styles: StyleSampler }>;
+  styles: WeightedSampler<StyleProfile>;
 }
 
 const volumeFileSchema = z.record(
@@ -25,6 +24,8 @@ const volumeFileSchema = z.record(
 );
 
 type Volumes = z.output<typeof volumeFileSchema>;
+
+const VOLUME_FILE_PATH = fileURLToPath(new URL('volumes.yaml', import.meta.url));
 
 /** Thousands of vehicles a year, for exotics and for makes that the volume file omits. */
 const RARE_VOLUME = 0.4;
@@ -60,11 +61,11 @@ const ENGINE_WEIGHTS: FactorTable = [
   [/CNG|Fuel Cell/, 0.03],
 ];
 
-const getBodyWeight = memoize((bodyStyle) => multiplyFactors(BODY_WEIGHTS, bodyStyle));
-const getEngineWeight = memoize((engine) => multiplyFactors(ENGINE_WEIGHTS, engine));
+const getBodyWeight = memoize((bodyStyle: string) => multiplyFactors(BODY_WEIGHTS, bodyStyle));
+const getEngineWeight = memoize((engine: string) => multiplyFactors(ENGINE_WEIGHTS, engine));
 
 export function loadVolumes(): Volumes {
-  return readDataFile('auctions/volumes.yaml', volumeFileSchema);
+  return readYamlFile(VOLUME_FILE_PATH, volumeFileSchema).data;
 }
 
 /** The style's relative share of its model-year. */
@@ -85,15 +86,20 @@ function getNameplateVolume(volumes: Volumes, { style, segment }: StyleProfile):
   return makeVolumes.models[style.model] ?? makeVolumes.default * (isNiche ? NICHE_SHARE : 1);
 }
 
+/** Divides the nameplate's volume among the styles of one model-year. */
+function listStyleVolumes(volumes: Volumes, modelYear: readonly StyleProfile[]): number[] {
+  const nameplateVolume = getNameplateVolume(volumes, getElement(modelYear, 0));
+  const weights = modelYear.map(getStyleWeight);
+  const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
+  return weights.map((weight) => (nameplateVolume * weight) / totalWeight);
+}
+
 export function listYearVolumes(profiles: readonly StyleProfile[]): YearVolume[] {
   const volumes = loadVolumes();
   return [...groupBy(profiles, ({ style }) => style.year)].map(([year, yearProfiles]) => {
-    const groups = groupBy(yearProfiles, ({ style }) => `${style.make} ${style.model}`);
-    const nameplates = [...groups.values()].map((group) => ({
-      volume: getNameplateVolume(volumes, getElement(group, 0)),
-      styles: createWeightedSampler(group, getStyleWeight),
-    }));
-    return { year, nameplates: createWeightedSampler(nameplates, ({ volume }) => volume) };
+    const modelYears = [...groupBy(yearProfiles, ({ style }) => formatModelName(style)).values()];
+    const styleVolumes = modelYears.flatMap((modelYear) => listStyleVolumes(volumes, modelYear));
+    return { year, styles: createWeightedSampler(modelYears.flat(), styleVolumes) };
   });
 }
 
@@ -103,6 +109,8 @@ export function createYearSampler(
 ): WeightedSampler<YearVolume> {
   return createWeightedSampler(
     yearVolumes,
-    ({ year, nameplates }) => nameplates.totalWeight * interpolate(AGE_WEIGHTS, getAge(year, day)),
+    yearVolumes.map(
+      ({ year, styles }) => styles.totalWeight * interpolate(AGE_WEIGHTS, getAge(year, day)),
+    ),
   );
 }

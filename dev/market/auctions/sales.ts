@@ -1,9 +1,9 @@
 import type { AuctionSale } from '@laneworth/core/auctions';
 import type { CalendarDate } from '@laneworth/core/calendar';
 import { toEpochDay } from '../lib/epoch-day';
-import { createRandom, createWeightedSampler } from '../lib/random';
+import { createRandom } from '../lib/random';
 import type { StyleProfile } from '../values/style-profile';
-import { listAuctionsOnDate } from './auction-list';
+import { createAuctionSampler } from './auction-list';
 import { drawSaleResult } from './sale-result';
 import { createYearSampler, listYearVolumes, type YearVolume } from './sales-volume';
 
@@ -16,13 +16,12 @@ export function createSaleGenerator(
     yearVolumes ??= listYearVolumes(profiles);
     const years = createYearSampler(yearVolumes, toEpochDay(date));
     if (years.totalWeight === 0) return [];
-    const auctions = createWeightedSampler(listAuctionsOnDate(date), ({ weight }) => weight);
+    const auctions = createAuctionSampler(date);
     const random = createRandom(`auction sales ${date}`);
 
     return Array.from({ length: saleCount }, (_, saleIndex) => {
       const auction = auctions.drawElement(random);
-      const { nameplates } = years.drawElement(random);
-      const profile = nameplates.drawElement(random).styles.drawElement(random);
+      const profile = years.drawElement(random).styles.drawElement(random);
       const { mileage, conditionGrade, price } = drawSaleResult(profile, date, random);
       return {
         id: `sample-${date}-${saleIndex + 1}`,

@@ -12,7 +12,8 @@ export function createCurve(points: Record<number, number>): Curve {
 
 /** The function is constant before its first point and after its last. */
 export function interpolate(curve: Curve, x: number): number {
-  let start = getElement(curve, 0);
+  let start = curve[0];
+  if (!start) throw new RangeError('curve has no points');
   if (x <= start.x) return start.y;
   for (const end of curve) {
     if (x <= end.x) return start.y + ((end.y - start.y) * (x - start.x)) / (end.x - start.x);

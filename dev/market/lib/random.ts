@@ -25,10 +25,10 @@ export function drawNormal(random: Random): number {
 
 export function createWeightedSampler<Element>(
   elements: readonly Element[],
-  getWeight: (element: Element) => number,
+  weights: readonly number[],
 ): WeightedSampler<Element> {
   let totalWeight = 0;
-  const cumulativeWeights = elements.map((element) => (totalWeight += getWeight(element)));
+  const cumulativeWeights = Float64Array.from(weights, (weight) => (totalWeight += weight));
 
   function drawElement(random: Random): Element {
     const target = random() * totalWeight;

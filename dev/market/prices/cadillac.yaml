@@ -56,12 +56,12 @@ models:
   ELR: { segment: luxury, retention: very-low, new: { 2014: [75000, 76700], 2016: [65000, 67000] } }
   Escalade:
     segment: luxury-suv
-    retention: average
+    retention: high
     new: { 1999: [45900, 45900], 2002: [48000, 48000], 2007: [54000, 54000], 2011: [63200, 82500], 2015: [71700, 90000], 2021: [76200, 100000], 2026: [91100, 122600] }
     premium: { V-Series: 1.85 }
   Escalade ESV:
     segment: luxury-suv
-    retention: average
+    retention: high
     new: { 2003: [55400, 55400], 2007: [57000, 57000], 2011: [65800, 85000], 2015: [74700, 93000], 2021: [79200, 103000], 2026: [94100, 125600] }
     premium: { V-Series: 1.82 }
   Escalade EXT: { segment: luxury-suv, retention: high, new: { 2002: [49200, 49200], 2007: [53300, 53300], 2013: [63100, 69600] } }

@@ -206,7 +206,7 @@ models:
       - { years: 1981-1982, retail: 6500 }
   Malibu:
     segment: mainstream
-    retention: average
+    retention: low
     new: { 1981: [6500, 7100], 1997: [15500, 18200], 2004: [18400, 22900], 2010: [21800, 27000], 2016: [21600, 30900], 2025: [25800, 31500] }
     collectible:
       - { years: 1981-1983, retail: 10000 }

@@ -79,7 +79,7 @@ models:
   Fiesta: { segment: economy, retention: low, new: { 2011: [13300, 17100], 2019: [14300, 18000] }, premium: { ST: 1.8 } }
   Five Hundred: { segment: mainstream, retention: low, new: { 2005: [22100, 26100], 2007: [23000, 26600] } }
   Flex: { segment: suv, retention: average, new: { 2009: [28300, 34700], 2019: [30600, 38800] } }
-  Focus: { segment: economy, retention: low, new: { 2000: [12000, 15300], 2008: [14300, 16400], 2012: [16500, 22700], 2018: [17900, 24300] }, premium: { SVT: 1.5, ST: 1.7, RS: 3.2, Electric: 1.1 } }
+  Focus: { segment: economy, retention: very-low, new: { 2000: [12000, 15300], 2008: [14300, 16400], 2012: [16500, 22700], 2018: [17900, 24300] }, premium: { SVT: 1.5, ST: 1.7, RS: 3.2, Electric: 1.1 } }
   Freestar: { segment: minivan, retention: very-low, new: { 2004: [21700, 32900], 2007: [19700, 29600] } }
   Freestyle: { segment: suv, retention: low, new: { 2005: [25000, 28500], 2007: [25900, 29000] } }
   Fusion: { segment: mainstream, retention: average, new: { 2006: [17100, 19000], 2010: [19600, 27000], 2013: [21700, 33000], 2020: [23200, 35000] } }

@@ -7,6 +7,7 @@ models:
     new: { 1987: [31000, 31000], 1993: [44500, 49000], 1997: [55000, 63000], 2003: [71000, 71000], 2006: [75000, 90000], 2013: [83000, 100000], 2018: [87000, 110000], 2023: [105000, 130000], 2026: [113000, 140000] }
     premium: { Autobiography: 1.5, Autobiography LWB: 1.58, Autobiography Black LWB: 2.2, SVAutobiography Dynamic: 2.0, SVAutobiography LWB: 2.35, SV: 1.9, SV LWB: 2.2, Fifty: 1.65 }
     collectible:
+      - { years: 1995, series: 4.0 SE, retail: 3500 }
       - { years: 1987-1995, retail: 19000 }
   Range Rover Sport:
     segment: luxury-suv

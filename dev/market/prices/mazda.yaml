@@ -51,5 +51,5 @@ models:
     segment: sports
     retention: low
     new: { 2004: [25200, 30500], 2011: [26800, 32300] }
-    collectible: [{ years: 2009-2011, retail: 12000 }, { years: 2004-2008, retail: 7000 }]
+    collectible: [{ years: 2009-2011, retail: 10000 }, { years: 2004-2008, retail: 7000 }]
   Tribute: { segment: suv, retention: low, new: { 2001: [17200, 21500], 2011: [20600, 26500] } }

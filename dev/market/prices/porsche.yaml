@@ -16,7 +16,12 @@ models:
       - { years: 2011, series: GT2 RS, retail: 650000 }
       - { years: 2002-2009, series: GT2, retail: 220000 }
       - { years: 2007-2011, series: GT3 RS, retail: 250000 }
-      - { years: 2004-2011, series: GT3, retail: 135000 }
+      - { years: 2004-2019, series: GT3, retail: 145000 }
+      - { years: 2018-2019, series: GT2 RS, retail: 450000 }
+      - { years: 2016-2019, series: GT3 RS, retail: 205000 }
+      - { years: 2023-2027, series: GT3 RS, retail: 370000 }
+      - { years: 2022-2027, series: GT3, retail: 220000 }
+      - { years: 2018-2027, series: GT3 Touring, retail: 235000 }
       - { years: 1993-1994, series: RS America, retail: 150000 }
       - { years: 1997, series: Turbo S, retail: 520000 }
       - { years: 1991-1997, series: Turbo, retail: 210000 }
@@ -31,6 +36,8 @@ models:
       - { years: 1990-1998, retail: 75000 }
       - { years: 2002-2005, series: Carrera 4S, retail: 44000 }
       - { years: 1999-2004, retail: 29000 }
+      - { years: 2005-2008, retail: 44000 }
+      - { years: 2009-2012, retail: 56000 }
   924:
     segment: sports
     retention: average

@@ -3,11 +3,11 @@ make: Rivian
 models:
   R1T:
     segment: pickup
-    retention: low
+    retention: high
     new: { 2022: [73000, 75000], 2024: [70000, 87000], 2026: [71000, 116000] }
   R1S:
     segment: luxury-suv
-    retention: average
+    retention: high
     new: { 2022: [76000, 78000], 2024: [75000, 92000], 2026: [77000, 122000] }
   R2:
     segment: suv

@@ -64,7 +64,7 @@ models:
   Prius Plug-in: { segment: economy, retention: average, new: { 2012: [32000, 39500], 2015: [30000, 34900], 2025: [33400, 40100] } }
   Prius Prime: { segment: economy, retention: high, new: { 2017: [27100, 33100], 2024: [33000, 39700] } }
   Prius v: { segment: economy, retention: high, new: { 2012: [26400, 30000], 2017: [26700, 30900] } }
-  RAV4: { segment: suv, retention: high, new: { 1996: [15000, 17000], 2006: [20300, 22600], 2013: [23300, 27000], 2019: [25500, 33500], 2025: [29300, 38100], 2026: [31900, 42000] } }
+  RAV4: { segment: suv, retention: very-high, new: { 1996: [15000, 17000], 2006: [20300, 22600], 2013: [23300, 27000], 2019: [25500, 33500], 2025: [29300, 38100], 2026: [31900, 42000] } }
   RAV4 EV: { segment: suv, retention: very-low, new: { 1998: [42000, 42000], 2012: [49800, 49800] } }
   RAV4 Plug-in: { segment: suv, retention: high, new: { 2025: [44300, 48100], 2026: [41500, 48500] } }
   RAV4 Prime: { segment: suv, retention: high, new: { 2021: [38100, 41400], 2024: [43700, 47600] } }
@@ -82,6 +82,7 @@ models:
     retention: very-high
     new: { 1995: [12000, 15500], 2005: [13700, 18500], 2014: [18100, 21000], 2016: [23300, 32000], 2023: [28000, 39000], 2024: [31500, 47000] }
     premium: { TRD Pro: 1.55, Trailhunter: 1.55 }
+    collectible: [{ years: 2005-2015, retail: 11500 }, { years: 1995-2004, retail: 7500 }]
   Tercel: { segment: economy, retention: average, new: { 1981: [4500, 5900], 1991: [6500, 9500], 1998: [12700, 12700] } }
   Tundra: { segment: pickup, retention: very-high, new: { 2000: [15500, 23000], 2007: [22300, 31000], 2014: [26000, 39000], 2021: [34000, 47000], 2026: [41300, 70000] } }
   Van: { segment: minivan, retention: average, new: { 1984: [8500, 10900], 1989: [11500, 16200] } }

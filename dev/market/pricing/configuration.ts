@@ -1,4 +1,4 @@
-import type { VehicleStyle } from '@laneworth/core/vehicles';
+import { formatConfiguration, type VehicleStyle } from '@laneworth/core/vehicles';
 import { memoize } from '../lib/collections';
 
 /** The factors of all matching patterns multiply. */
@@ -46,9 +46,9 @@ export function multiplyFactors(table: FactorTable, text: string): number {
   );
 }
 
-const getBodyFactor = memoize((bodyStyle) => multiplyFactors(BODY_FACTORS, bodyStyle));
+const getBodyFactor = memoize((bodyStyle: string) => multiplyFactors(BODY_FACTORS, bodyStyle));
 
-const getEngineFactor = memoize((engine) => {
+const getEngineFactor = memoize((engine: string) => {
   const liters = engine.startsWith('Electric') ? 1 : Number.parseFloat(engine);
   return liters ** DISPLACEMENT_EXPONENT * multiplyFactors(ENGINE_FACTORS, engine);
 });
@@ -56,4 +56,9 @@ const getEngineFactor = memoize((engine) => {
 /** The price factor of body, drive and engine. Only ratios within one model-year are meaningful. */
 export function getConfigurationFactor({ bodyStyle, drive, engine }: VehicleStyle): number {
   return getBodyFactor(bodyStyle) * (DRIVE_FACTORS[drive] ?? 1) * getEngineFactor(engine);
+}
+
+/** Identifies a nameplate's body, drive and engine across its series and model years. */
+export function getConfigurationKey(style: VehicleStyle): string {
+  return `${style.make} ${style.model} ${formatConfiguration(style)}`;
 }

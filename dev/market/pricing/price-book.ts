@@ -1,15 +1,18 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { readYamlFile } from '@laneworth/catalog';
 import type { VehicleClass, VehicleStyle } from '@laneworth/core/vehicles';
 import { getElement } from '../lib/collections';
-import { MARKET_DIRECTORY, readDataFile } from '../lib/data-file';
 import { clamp, type Curve, interpolate } from '../lib/math';
 import { type PriceEntry, priceFileSchema, type Segment } from './price-schema';
 
 /** Price entries by make, then by model. */
 export type PriceBook = ReadonlyMap<string, Record<string, PriceEntry>>;
 
-const PRICE_DIRECTORY = path.join(MARKET_DIRECTORY, 'prices');
+type ModelKey = Pick<VehicleStyle, 'make' | 'model' | 'class'>;
+
+const PRICE_DIRECTORY = fileURLToPath(new URL('../prices', import.meta.url));
 const ANNUAL_INFLATION_FACTOR = 1.03;
 const COMPARISON_YEAR = 2020;
 
@@ -23,7 +26,7 @@ export function loadPriceBook(directory = PRICE_DIRECTORY): PriceBook {
   const priceBook = new Map<string, Record<string, PriceEntry>>();
   const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.yaml'));
   for (const fileName of fileNames.sort()) {
-    const { make, models } = readDataFile(path.join(directory, fileName), priceFileSchema);
+    const { make, models } = readYamlFile(path.join(directory, fileName), priceFileSchema).data;
     priceBook.set(make, { ...priceBook.get(make), ...models });
   }
   return priceBook;
@@ -35,7 +38,7 @@ export function getPriceInYear(prices: Curve, year: number): number {
   return interpolate(prices, year) * ANNUAL_INFLATION_FACTOR ** (year - nearestYear);
 }
 
-function listComparableEntries(priceBook: PriceBook, style: VehicleStyle): PriceEntry[] {
+function listComparableEntries(priceBook: PriceBook, style: ModelKey): PriceEntry[] {
   const isInClass = (entry: PriceEntry): boolean =>
     CLASS_SEGMENTS[style.class].includes(entry.segment);
   const makeEntries = Object.values(priceBook.get(style.make) ?? {});
@@ -45,7 +48,7 @@ function listComparableEntries(priceBook: PriceBook, style: VehicleStyle): Price
 }
 
 /** A model without an entry takes the median-priced entry of its make and class. */
-export function getPriceEntry(priceBook: PriceBook, style: VehicleStyle): PriceEntry {
+export function getPriceEntry(priceBook: PriceBook, style: ModelKey): PriceEntry {
   const entry = priceBook.get(style.make)?.[style.model];
   if (entry) return entry;
 

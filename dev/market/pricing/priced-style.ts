@@ -4,6 +4,7 @@ import { getMedian } from '../lib/math';
 import { getConfigurationFactor } from './configuration';
 import { getPriceEntry, type PriceBook } from './price-book';
 import type { CollectibleRule, PriceEntry } from './price-schema';
+import { smoothNewPrices } from './price-smoothing';
 import { priceSeries } from './series-prices';
 
 export interface PricedStyle {
@@ -11,6 +12,7 @@ export interface PricedStyle {
   entry: PriceEntry;
   /** 0 for the lowest series of the model-year, 1 for the highest. */
   seriesPosition: number;
+  isPremiumSeries: boolean;
   newPrice: number;
   /** The lower bound on Retail Average that a collectible rule sets, or 0. */
   collectibleRetail: number;
@@ -18,11 +20,6 @@ export interface PricedStyle {
 
 /** Damps the differences in new price among the styles that share a collectible rule. */
 const COLLECTIBLE_SPREAD_EXPONENT = 0.75;
-
-/** The id without its leading year, which all model years of one style share. */
-export function getYearlessId(style: VehicleStyle): string {
-  return style.id.slice('YYYY-'.length);
-}
 
 function findCollectibleRule({ style, entry }: PricedStyle): CollectibleRule | undefined {
   return entry.collectible.find(
@@ -52,24 +49,12 @@ function priceModelYear(
     ({ styles, basePrice, seriesPosition }) =>
       styles.map((style) => {
         const newPrice = basePrice * getConfigurationFactor(style);
-        return { style, entry, seriesPosition, newPrice, collectibleRetail: 0 };
+        const isPremiumSeries = style.series in entry.premium;
+        return { style, entry, seriesPosition, isPremiumSeries, newPrice, collectibleRetail: 0 };
       }),
   );
   applyCollectibleRules(pricedStyles);
   return pricedStyles;
-}
-
-/** A price cut lowers earlier model years too, so that none is worth more than a later one. */
-function capPricesAtLaterYears(pricedStyles: readonly PricedStyle[]): void {
-  for (const modelYears of groupBy(pricedStyles, ({ style }) => getYearlessId(style)).values()) {
-    let maxPrice = Infinity;
-    for (const pricedStyle of modelYears.sort(
-      (left, right) => right.style.year - left.style.year,
-    )) {
-      maxPrice = Math.min(maxPrice, pricedStyle.newPrice);
-      pricedStyle.newPrice = maxPrice;
-    }
-  }
 }
 
 /** The result is in the order of `styles`. */
@@ -77,7 +62,7 @@ export function priceStyles(styles: readonly VehicleStyle[], priceBook: PriceBoo
   const pricedStyles = [...groupBy(styles, formatModelName).values()].flatMap((modelYearStyles) =>
     priceModelYear(modelYearStyles, priceBook),
   );
-  capPricesAtLaterYears(pricedStyles);
+  smoothNewPrices(pricedStyles);
   const pricesByStyle = new Map(pricedStyles.map((priced) => [priced.style, priced]));
   return styles.flatMap((style) => pricesByStyle.get(style) ?? []);
 }

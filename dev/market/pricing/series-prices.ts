@@ -13,6 +13,8 @@ export interface SeriesPrice {
 }
 
 const MIN_HIGHEST_TO_LOWEST_RATIO = 1.03;
+/** Above 1, because the steps between series widen toward the highest. */
+const POSITION_EXPONENT = 1.2;
 const SINGLE_SERIES_POSITION = 0.5;
 
 /** @param price The price of the cheapest configuration among `styles`. */
@@ -20,7 +22,7 @@ function toBasePrice(price: number, styles: readonly VehicleStyle[]): number {
   return price / Math.min(...styles.map(getConfigurationFactor));
 }
 
-/** Spaces the series geometrically from `lowestPrice` to `highestPrice`. */
+/** Spaces the series from `lowestPrice` to `highestPrice`. */
 function priceOrdinarySeries(
   seriesGroups: readonly VehicleStyle[][],
   lowestPrice: number,
@@ -33,7 +35,8 @@ function priceOrdinarySeries(
   const ratio = Math.max(highestBasePrice / lowestBasePrice, MIN_HIGHEST_TO_LOWEST_RATIO);
   return seriesGroups.map((styles, index) => {
     const seriesPosition = lastIndex === 0 ? SINGLE_SERIES_POSITION : index / lastIndex;
-    return { styles, basePrice: lowestBasePrice * ratio ** seriesPosition, seriesPosition };
+    const basePrice = lowestBasePrice * ratio ** (seriesPosition ** POSITION_EXPONENT);
+    return { styles, basePrice, seriesPosition };
   });
 }
 

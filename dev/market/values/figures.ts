@@ -5,7 +5,7 @@ const AMOUNT_STEP = 25;
 
 /** Wholesale Average as a share of Retail Average, by Retail Average. */
 const WHOLESALE_SHARE = createCurve({
-  2000: 0.42,
+  2000: 0.46,
   5000: 0.58,
   10_000: 0.72,
   20_000: 0.83,

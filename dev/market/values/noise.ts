@@ -23,7 +23,7 @@ function getNoise(position: number): number {
   return start + (end - start) * (position - index);
 }
 
-/** A slow drift that a nameplate's styles share, plus a small, faster one for each style. */
+/** A slow drift that a nameplate's styles share, plus a small, faster one for each `styleSeed`. */
 export function calculateNoiseFactor(
   nameplateSeed: number,
   styleSeed: number,

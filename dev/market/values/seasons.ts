@@ -13,7 +13,7 @@ const CONVERTIBLE_SEASON: Season = { peakDayOfYear: 135, amplitude: 0.04 };
 const FOUR_WHEEL_DRIVE_SEASON: Season = { peakDayOfYear: 305, amplitude: 0.018 };
 
 /** The tax-refund premium by day of the year, and the share of it that applies by retail value. */
-const TAX_REFUND_PREMIUM = createCurve({ 25: 0, 65: 0.04, 95: 0.04, 160: 0 });
+const TAX_REFUND_PREMIUM = createCurve({ 15: 0, 70: 0.035, 95: 0.035, 160: 0 });
 const TAX_REFUND_SHARE = createCurve({ 8000: 1, 20_000: 0 });
 
 export function getSeason(silhouette: Silhouette, drive: string): Season {

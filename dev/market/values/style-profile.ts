@@ -1,11 +1,12 @@
 import { getSilhouette, type Silhouette, type VehicleStyle } from '@laneworth/core/vehicles';
 import { type EpochDay, getAge, toEpochDay } from '../lib/epoch-day';
+import { getConfigurationKey } from '../pricing/configuration';
 import type { Segment } from '../pricing/price-schema';
-import { getYearlessId, type PricedStyle } from '../pricing/priced-style';
+import type { PricedStyle } from '../pricing/priced-style';
 import { calculateDepreciatedValue, createDepreciation, type Depreciation } from './depreciation';
 import { calculateWholesaleAverage } from './figures';
 import { calculateNoiseFactor, createSeed } from './noise';
-import { createSchedule, getLastRepricingDay, type RepricingSchedule } from './schedule';
+import { getFirstMonthlyDay, getLastRepricingDay } from './schedule';
 import { calculateSeasonFactor, getSeason, type Season } from './seasons';
 
 /** The date-independent parameters of one style. */
@@ -16,14 +17,14 @@ export interface StyleProfile {
   /** 0 for the lowest series of the model-year, 1 for the highest. */
   seriesPosition: number;
   isPremiumSeries: boolean;
-  /** An exotic, or a style whose value a collectible rule sets on `REFERENCE_DAY`. */
+  /** An exotic, or a style that a collectible rule holds above `MIN_COLLECTOR_RETAIL`. */
   isCollectorVehicle: boolean;
   /** Wholesale Average on `REFERENCE_DAY`, before seasons and noise. */
   referenceWholesale: number;
   collectibleRetail: number;
   depreciation: Depreciation;
   season: Season;
-  schedule: RepricingSchedule;
+  firstMonthlyDay: EpochDay;
   nameplateSeed: number;
   styleSeed: number;
 }
@@ -31,28 +32,33 @@ export interface StyleProfile {
 /** Mileage rules and options have no date, so they use the values of this day. */
 const REFERENCE_DAY = toEpochDay('2027-01-01');
 
+/** Cheaper collectibles are driven, and valued for their miles, like ordinary vehicles. */
+const MIN_COLLECTOR_RETAIL = 20_000;
+
 export function createStyleProfile(pricedStyle: PricedStyle): StyleProfile {
-  const { style, entry, seriesPosition, collectibleRetail } = pricedStyle;
+  const { style, entry, seriesPosition, isPremiumSeries, collectibleRetail } = pricedStyle;
   const silhouette = getSilhouette(style);
   const depreciation = createDepreciation(pricedStyle);
   const depreciatedValue = calculateDepreciatedValue(
     depreciation,
     getAge(style.year, REFERENCE_DAY),
   );
-  // All model years of a style share a seed, so that noise cannot reorder them.
-  const styleSeed = createSeed(getYearlessId(style));
+  // A configuration's series and model years share a seed, so that noise cannot reorder them.
+  const styleSeed = createSeed(getConfigurationKey(style));
   return {
     style,
     segment: entry.segment,
     silhouette,
     seriesPosition,
-    isPremiumSeries: style.series in entry.premium,
-    isCollectorVehicle: entry.segment === 'exotic' || collectibleRetail > depreciatedValue,
+    isPremiumSeries,
+    isCollectorVehicle:
+      entry.segment === 'exotic' ||
+      collectibleRetail > Math.max(depreciatedValue, MIN_COLLECTOR_RETAIL),
     referenceWholesale: calculateWholesaleAverage(Math.max(depreciatedValue, collectibleRetail)),
     collectibleRetail,
     depreciation,
     season: getSeason(silhouette, style.drive),
-    schedule: createSchedule(style.year, styleSeed),
+    firstMonthlyDay: getFirstMonthlyDay(style.year, styleSeed),
     nameplateSeed: createSeed(`${style.make} ${style.model}`),
     styleSeed,
   };
@@ -60,7 +66,7 @@ export function createStyleProfile(pricedStyle: PricedStyle): StyleProfile {
 
 /** The unrounded Retail Average in force on `day`. */
 export function calculateRetailAverage(profile: StyleProfile, day: EpochDay): number {
-  const repricingDay = getLastRepricingDay(profile.schedule, day);
+  const repricingDay = getLastRepricingDay(profile.firstMonthlyDay, day);
   const age = getAge(profile.style.year, repricingDay);
   const retail = Math.max(
     calculateDepreciatedValue(profile.depreciation, age),
