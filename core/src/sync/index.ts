@@ -1,5 +1,6 @@
 export * from './block-part';
 export * from './catalog-parts';
+export * from './grouping';
 export * from './listing-days';
 export * from './manifest';
 export * from './value-codec';

@@ -83,6 +83,14 @@ export function computeSyncDelta(base: Manifest | null, target: Manifest): SyncD
   };
 }
 
+/** @param heldParts The parts of the version that the device sent as `since`. */
+export function applySyncDelta(heldParts: readonly Part[], delta: SyncDelta): Manifest {
+  const { baseVersion, addedParts, removedHashes, ...header } = delta;
+  const removed = new Set(removedHashes);
+  const keptParts = baseVersion === null ? [] : heldParts.filter((part) => !removed.has(part.hash));
+  return { ...header, parts: [...keptParts, ...addedParts] };
+}
+
 /** The oldest date that a device keeps while `valueDate` is the newest. */
 export function getHistoryStartDate(valueDate: CalendarDate): CalendarDate {
   return toCalendarDate(subMonths(parseISO(valueDate), HISTORY_MONTH_COUNT));

@@ -1,0 +1,53 @@
+import type { ListingDays, ValueMatrix } from '@laneworth/core/sync';
+import type { SqlValue } from '../../../ports/sqlite';
+import type { SqlExecutor } from '../../db/device-database';
+import { PART_ID_SHIFT } from '../guide-schema';
+import { FIGURES_AGGREGATE, JOIN_VALUE_PAGE, LISTING_DAYS_AGGREGATE } from '../value-pages';
+
+export interface StyleFilter {
+  /** An SQL condition on `style` that one of its indexes serves. */
+  condition: string;
+  parameters: SqlValue[];
+}
+
+/** Index `i` of each field describes the same style. */
+export interface StyleSelection<Row> {
+  rows: Row[];
+  matrix: ValueMatrix;
+  listingDays: ListingDays;
+}
+
+interface AggregateRow {
+  rows: string;
+  figures: Uint8Array | null;
+  listingDays: Uint8Array | null;
+}
+
+/** A blob from the driver may be a view at any offset, which a wider typed array cannot share. */
+function copyToBuffer(bytes: Uint8Array | null | undefined): ArrayBuffer {
+  return new Uint8Array(bytes ?? []).buffer;
+}
+
+/**
+ * Reads the active styles that match, with their current values. SQLite aggregates them into one
+ * result row, because the driver's cost is per row and column.
+ * @param columns The SQL expressions that make up the tuple `Row`.
+ */
+export async function selectStyles<Row>(
+  database: SqlExecutor,
+  columns: string,
+  { condition, parameters }: StyleFilter,
+): Promise<StyleSelection<Row>> {
+  const [result] = await database.queryRows<AggregateRow>(
+    `select json_group_array(json_array(${columns})) as "rows",
+       ${FIGURES_AGGREGATE} as figures, ${LISTING_DAYS_AGGREGATE} as listingDays
+     from style cross join part on part.id = style.key >> ${PART_ID_SHIFT} ${JOIN_VALUE_PAGE}
+     where part.is_active and ${condition}`,
+    parameters,
+  );
+  return {
+    rows: JSON.parse(result?.rows ?? '[]') as Row[],
+    matrix: new Int32Array(copyToBuffer(result?.figures)),
+    listingDays: new Uint16Array(copyToBuffer(result?.listingDays)),
+  };
+}

@@ -1,0 +1,92 @@
+import { MAX_PART_BYTES, type Part } from '@laneworth/core/sync';
+import { ConnectionError } from '../../../lib/errors';
+import type { SyncProgress } from '../guide-types';
+import { type DownloadedPart, insertParts, type StoredPart } from '../part-storage';
+import { computeHash, type SyncContext } from './sync-context';
+
+const MAX_PARTS_PER_BATCH = 6;
+
+/** Stores those of `parts` that the device lacks, as inactive parts. */
+export type DownloadParts = (parts: readonly Part[], stage: SyncProgress['stage']) => Promise<void>;
+
+export function sumBytes(parts: readonly Part[]): number {
+  return parts.reduce((sum, part) => sum + part.byteCount, 0);
+}
+
+/** A batch's requests share the connection, so their total size is what must beat the timeout. */
+function splitIntoBatches(parts: readonly Part[]): Part[][] {
+  const batches: Part[][] = [];
+  for (const part of parts) {
+    const batch = batches[batches.length - 1];
+    const hasRoom =
+      batch &&
+      batch.length < MAX_PARTS_PER_BATCH &&
+      sumBytes(batch) + part.byteCount <= MAX_PART_BYTES;
+    if (hasRoom) batch.push(part);
+    else batches.push([part]);
+  }
+  return batches;
+}
+
+async function fetchVerifiedPart(context: SyncContext, part: Part): Promise<DownloadedPart> {
+  const content = await context.api.fetchPart(part.hash, context.signal);
+  if ((await computeHash(context, content)) === part.hash) return { part, content };
+  throw new ConnectionError(`content of part ${part.hash} does not match its hash`);
+}
+
+function fetchBatch(
+  context: SyncContext,
+  batch: readonly Part[] = [],
+): Promise<PromiseSettledResult<DownloadedPart>[]> {
+  return Promise.allSettled(batch.map((part) => fetchVerifiedPart(context, part)));
+}
+
+/** The API's own refusal outranks a connection failure, because it may sign the user out. */
+function throwIfAnyFailed(results: readonly PromiseSettledResult<unknown>[]): void {
+  const errors = results.flatMap((result): unknown[] =>
+    result.status === 'rejected' ? [result.reason] : [],
+  );
+  if (errors.length === 0) return;
+  throw errors.find((error) => !(error instanceof ConnectionError)) ?? errors[0];
+}
+
+export function createPartDownloader(
+  context: SyncContext,
+  storedParts: readonly StoredPart[],
+): DownloadParts {
+  const { store, signal, onProgress } = context;
+  const storedHashes = new Set(storedParts.map((part) => part.hash));
+  const activeHashes = new Set(
+    storedParts.filter((part) => part.isActive).map((part) => part.hash),
+  );
+
+  async function storeDownloads(downloads: readonly DownloadedPart[]): Promise<void> {
+    if (downloads.length === 0) return;
+    await store.runWrite(signal, (transaction) => insertParts(transaction, downloads));
+    for (const { part } of downloads) storedHashes.add(part.hash);
+  }
+
+  return async (parts, stage) => {
+    const missingParts = parts.filter((part) => !storedHashes.has(part.hash));
+    const totalBytes = sumBytes(parts.filter((part) => !activeHashes.has(part.hash)));
+    let completedBytes = totalBytes - sumBytes(missingParts);
+    onProgress({ stage, completedBytes, totalBytes });
+
+    const batches = splitIntoBatches(missingParts);
+    let pendingResults = fetchBatch(context, batches[0]);
+    for (let index = 0; index < batches.length; index++) {
+      const results = await pendingResults;
+      const downloads = results.flatMap((result) =>
+        result.status === 'fulfilled' ? [result.value] : [],
+      );
+      // The next batch downloads while SQLite stores this one.
+      if (downloads.length === results.length) {
+        pendingResults = fetchBatch(context, batches[index + 1]);
+      }
+      await storeDownloads(downloads);
+      throwIfAnyFailed(results);
+      completedBytes += sumBytes(downloads.map(({ part }) => part));
+      onProgress({ stage, completedBytes, totalBytes });
+    }
+  };
+}
