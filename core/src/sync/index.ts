@@ -1,7 +1,9 @@
 export * from './block-part';
-export * from './catalog-parts';
 export * from './grouping';
+export type { JsonPart } from './json-part';
 export * from './listing-days';
 export * from './manifest';
+export * from './style-part';
 export * from './value-codec';
 export * from './value-matrix';
+export * from './vin-part';

@@ -33,9 +33,10 @@ create index style_by_number on style (number);
 create index style_by_id on style (id);
 create index style_by_model on style (year, make, model);
 
-create table vin_group (key integer primary key, index_key text not null, patterns text not null);
+create table vin_group (key integer primary key, index_key text not null, rule_indexes text not null);
 create index vin_group_by_index_key on vin_group (index_key);
 
+-- JSON: a part's VIN rules, one a row, or else its options or its rows.
 create table document (key integer primary key, content text not null);
 create table block (key integer primary key, bytes blob not null);
 
@@ -48,7 +49,7 @@ create table value_page (
 create trigger delete_part_content after delete on part begin
   delete from style where key >= old.id << 20 and key < (old.id + 1) << 20;
   delete from vin_group where key >= old.id << 20 and key < (old.id + 1) << 20;
-  delete from document where key = old.id << 20;
+  delete from document where key >= old.id << 20 and key < (old.id + 1) << 20;
   delete from block where key >= old.id << 20 and key < (old.id + 1) << 20;
 end;
 `;

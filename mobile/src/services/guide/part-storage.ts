@@ -22,6 +22,8 @@ const INSERT_STYLES = `
   from ${JSON_ROWS}`;
 const INSERT_VIN_GROUPS = `
   insert into vin_group select ${FIRST_KEY} + key, value ->> 0, value -> 1 from ${JSON_ROWS}`;
+const INSERT_VIN_RULES = `
+  insert into document select ${FIRST_KEY} + key, value from json_each(cast(?2 as text), '$.rules')`;
 const INSERT_OPTIONS = `insert into document values (${FIRST_KEY}, cast(?2 as text) -> 'options')`;
 const INSERT_ROWS = `insert into document values (${FIRST_KEY}, cast(?2 as text) -> 'rows')`;
 /** ?3 lists each block's index, offset and length. */
@@ -31,7 +33,7 @@ const INSERT_BLOCKS = `
 
 const JSON_PART_STATEMENTS: Partial<Record<PartKind, string[]>> = {
   styles: [INSERT_STYLES, INSERT_OPTIONS],
-  'vin-patterns': [INSERT_VIN_GROUPS],
+  'vin-patterns': [INSERT_VIN_GROUPS, INSERT_VIN_RULES],
   nameplates: [INSERT_ROWS],
   regions: [INSERT_ROWS],
 };

@@ -45,7 +45,8 @@ export async function* checkFile(kind: ImportKind, source: ByteSource): AsyncGen
 
   const reader = createRowReader(format, await openCsvTable(source, format.columns), {
     today: toCalendarDate(new Date()),
-    findStyleNumber: (styleId) => styleNumbers.get(styleId) ?? assignStyleNumber(styleId),
+    styleNumbers,
+    assignStyleNumber,
   });
   yield formatCsvHeader(format);
   for await (const batch of reader.batches) {

@@ -1,4 +1,8 @@
-export { importBuiltInCatalog } from './built-in-catalog';
+export {
+  importBuiltInCatalog,
+  importBuiltInPatterns,
+  importBuiltInStyles,
+} from './built-in-catalog';
 export { checkFile } from './check-file';
 export { exportFile } from './export-file';
 export { listDataColumnNames } from './formats';

@@ -47,7 +47,7 @@ async function openRowReader(db: Database, request: ImportRequest): Promise<RowR
   const format = FILE_FORMATS[kind];
   const table = 'batches' in source ? source : await openCsvTable(source, format.columns);
   const styleNumbers = new Map((await listStyleIds(db)).map((id, number) => [id, number]));
-  return createRowReader(format, table, { today, findStyleNumber: (id) => styleNumbers.get(id) });
+  return createRowReader(format, table, { today, styleNumbers });
 }
 
 /** `transaction` must be repeatable read, so that the revision matches the data compared. */

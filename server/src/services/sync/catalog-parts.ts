@@ -1,17 +1,16 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   encodeStylePart,
+  encodeVinPart,
   groupItems,
+  groupPatternsByIndexKey,
   type JsonPartKind,
-  type NumberedPattern,
   type Part,
-  type VinPatternRow,
 } from '@laneworth/core/sync';
-import { getPatternIndexKeys } from '@laneworth/core/vin';
 import { sql } from 'kysely';
 import type { Database } from '../../db/connection';
-import { listCatalogEntries } from '../guide/catalog-entries';
+import { listCatalogEntries, listCurrentStyles } from '../guide/catalog-entries';
 import { buildNameplates } from '../guide/nameplates';
-import { countStyleNumbers } from '../guide/styles';
 import { buildJsonParts } from './part-builder';
 import { saveParts } from './part-store';
 import { type ManifestContent, replaceParts } from './versions';
@@ -31,11 +30,16 @@ export async function rebuildStyleParts(
   db: Database,
   manifest: ManifestContent,
 ): Promise<ManifestContent> {
-  const styleCount = await countStyleNumbers(db);
   const parts: Part[] = [];
-  for (let firstNumber = 0; firstNumber < styleCount; firstNumber += STYLES_PER_PART) {
-    const entries = await listCatalogEntries(db, firstNumber, firstNumber + STYLES_PER_PART);
-    parts.push(...(await saveParts(db, await buildJsonParts(entries, encodeStylePart))));
+  let entries = await listCatalogEntries(db, 0, STYLES_PER_PART);
+  for (let nextNumber = STYLES_PER_PART; entries.length > 0; nextNumber += STYLES_PER_PART) {
+    // PostgreSQL reads the next range while this one is encoded.
+    const [nextEntries, builtParts] = await Promise.all([
+      listCatalogEntries(db, nextNumber, nextNumber + STYLES_PER_PART),
+      setImmediate(entries).then((items) => buildJsonParts(items, encodeStylePart)),
+    ]);
+    parts.push(...(await saveParts(db, builtParts)));
+    entries = nextEntries;
   }
   return replaceParts(manifest, ['styles'], parts);
 }
@@ -45,12 +49,7 @@ export async function rebuildCatalog(
   db: Database,
   manifest: ManifestContent,
 ): Promise<ManifestContent> {
-  const styles = await db
-    .selectFrom('vehicleStyle')
-    .selectAll()
-    .where('isRetired', '=', false)
-    .orderBy('number')
-    .execute();
+  const styles = await listCurrentStyles(db);
   const nameplateParts = await saveRowParts(db, 'nameplates', buildNameplates(styles));
   const provisionalYears = styles.filter((style) => style.isProvisional).map((style) => style.year);
   return rebuildStyleParts(db, {
@@ -60,34 +59,22 @@ export async function rebuildCatalog(
   });
 }
 
-/** In order of index key. */
-export function groupPatterns(patterns: readonly NumberedPattern[]): VinPatternRow[] {
-  const groups = new Map<string, NumberedPattern[]>();
-  for (const pattern of patterns) {
-    for (const indexKey of getPatternIndexKeys(pattern[0])) {
-      const group = groups.get(indexKey);
-      if (group) group.push(pattern);
-      else groups.set(indexKey, [pattern]);
-    }
-  }
-  return [...groups].sort(([left], [right]) => (left < right ? -1 : 1));
-}
-
 export async function rebuildVinPatternParts(
   db: Database,
   manifest: ManifestContent,
 ): Promise<ManifestContent> {
   const patterns = await db
     .selectFrom('vinPattern')
-    .select(sql<NumberedPattern>`json_build_array(key, style_numbers)`.as('pattern'))
+    .select(['key', sql<number[]>`to_json(style_numbers)`.as('styleNumbers')])
     .orderBy('key')
     .execute();
-  const rows = groupPatterns(patterns.map(({ pattern }) => pattern));
   // An index key ends with the year code, so a new model year changes one part.
-  const rowsByYearCode = groupItems(rows, ([indexKey]) => indexKey.slice(-1));
+  const groupsByYearCode = groupItems(groupPatternsByIndexKey(patterns), ([indexKey]) =>
+    indexKey.slice(-1),
+  );
   const parts: Part[] = [];
-  for (const yearRows of rowsByYearCode.values()) {
-    parts.push(...(await saveRowParts(db, 'vin-patterns', yearRows)));
+  for (const groups of groupsByYearCode.values()) {
+    parts.push(...(await saveParts(db, await buildJsonParts(groups, encodeVinPart))));
   }
   return replaceParts(manifest, ['vin-patterns'], parts);
 }

@@ -1,8 +1,10 @@
 import {
   decodeOptionRow,
+  decodeVinRule,
   type JsonPartKind,
   type NumberedPattern,
   type OptionRow,
+  type VinRule,
 } from '@laneworth/core/sync';
 import type { GuideEntry, OptionAdjustment, RegionAdjustment } from '@laneworth/core/valuation';
 import type { Nameplate, VehicleClass } from '@laneworth/core/vehicles';
@@ -13,18 +15,13 @@ const MAX_CACHED_VIN_GROUPS = 500;
 
 type RegionPercents = Record<VehicleClass, GuideEntry['regionPercents']>;
 
-interface VinCandidate {
-  key: string;
-  styleNumbers: number[];
-}
-
 /** Data of one version that is loaded on first use. A switch of versions needs a new cache. */
 export interface VersionCache {
   listNameplates: () => Promise<Nameplate[]>;
   getRegionPercents: () => Promise<RegionPercents>;
   /** The result holds at least the options of `partIds`. */
   getPartOptions: (partIds: readonly number[]) => Promise<Map<number, OptionAdjustment[]>>;
-  listVinCandidates: (indexKey: string) => Promise<VinCandidate[]>;
+  listVinCandidates: (indexKey: string) => Promise<NumberedPattern[]>;
 }
 
 async function readDocumentRows<Row>(database: SqlExecutor, kind: JsonPartKind): Promise<Row[]> {
@@ -60,21 +57,26 @@ async function readPartOptions(
   ]);
 }
 
-async function readVinCandidates(database: SqlExecutor, indexKey: string): Promise<VinCandidate[]> {
-  const [group] = await database.queryRows<{ patterns: string }>(
-    `select patterns from vin_group cross join part on part.id = key >> ${PART_ID_SHIFT}
+async function readVinCandidates(
+  database: SqlExecutor,
+  indexKey: string,
+): Promise<NumberedPattern[]> {
+  const [group] = await database.queryRows<{ rules: string | null }>(
+    `select '[' || group_concat(content) || ']' as rules
+     from vin_group cross join part on part.id = vin_group.key >> ${PART_ID_SHIFT}
+       cross join json_each(rule_indexes)
+       cross join document on document.key = (part.id << ${PART_ID_SHIFT}) + value
      where index_key = ? and is_active`,
     [indexKey],
   );
-  const patterns = JSON.parse(group?.patterns ?? '[]') as NumberedPattern[];
-  return patterns.map((pattern) => ({ key: pattern[0], styleNumbers: pattern[1] }));
+  return (JSON.parse(group?.rules ?? '[]') as VinRule[]).flatMap(decodeVinRule);
 }
 
 export function createVersionCache(database: SqlExecutor): VersionCache {
   let nameplates: Nameplate[] | undefined;
   let regionPercents: RegionPercents | undefined;
   const partOptions = new Map<number, OptionAdjustment[]>();
-  const vinGroups = new Map<string, VinCandidate[]>();
+  const vinGroups = new Map<string, NumberedPattern[]>();
 
   return {
     listNameplates: async () => (nameplates ??= await readDocumentRows(database, 'nameplates')),

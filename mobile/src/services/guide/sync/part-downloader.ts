@@ -1,3 +1,4 @@
+import { isAccessRefusal } from '@laneworth/core/errors';
 import { MAX_PART_BYTES, type Part } from '@laneworth/core/sync';
 import { ConnectionError } from '../../../lib/errors';
 import type { SyncProgress } from '../guide-types';
@@ -5,6 +6,11 @@ import { type DownloadedPart, insertParts, type StoredPart } from '../part-stora
 import { computeHash, type SyncContext } from './sync-context';
 
 const MAX_PARTS_PER_BATCH = 6;
+
+interface BatchResult {
+  downloads: DownloadedPart[];
+  errors: unknown[];
+}
 
 /** Stores those of `parts` that the device lacks, as inactive parts. */
 export type DownloadParts = (parts: readonly Part[], stage: SyncProgress['stage']) => Promise<void>;
@@ -34,20 +40,15 @@ async function fetchVerifiedPart(context: SyncContext, part: Part): Promise<Down
   throw new ConnectionError(`content of part ${part.hash} does not match its hash`);
 }
 
-function fetchBatch(
-  context: SyncContext,
-  batch: readonly Part[] = [],
-): Promise<PromiseSettledResult<DownloadedPart>[]> {
-  return Promise.allSettled(batch.map((part) => fetchVerifiedPart(context, part)));
-}
-
-/** The API's own refusal outranks a connection failure, because it may sign the user out. */
-function throwIfAnyFailed(results: readonly PromiseSettledResult<unknown>[]): void {
-  const errors = results.flatMap((result): unknown[] =>
-    result.status === 'rejected' ? [result.reason] : [],
-  );
-  if (errors.length === 0) return;
-  throw errors.find((error) => !(error instanceof ConnectionError)) ?? errors[0];
+/** Never rejects, so that a batch fetched ahead can be abandoned. */
+async function fetchBatch(context: SyncContext, batch: readonly Part[] = []): Promise<BatchResult> {
+  const results = await Promise.allSettled(batch.map((part) => fetchVerifiedPart(context, part)));
+  return {
+    downloads: results.filter((result) => result.status === 'fulfilled').map(({ value }) => value),
+    errors: results
+      .filter((result) => result.status === 'rejected')
+      .map(({ reason }): unknown => reason),
+  };
 }
 
 export function createPartDownloader(
@@ -73,18 +74,16 @@ export function createPartDownloader(
     onProgress({ stage, completedBytes, totalBytes });
 
     const batches = splitIntoBatches(missingParts);
-    let pendingResults = fetchBatch(context, batches[0]);
+    let pendingBatch = fetchBatch(context, batches[0]);
     for (let index = 0; index < batches.length; index++) {
-      const results = await pendingResults;
-      const downloads = results.flatMap((result) =>
-        result.status === 'fulfilled' ? [result.value] : [],
-      );
+      const { downloads, errors } = await pendingBatch;
+      // A refusal signs the user out, so no other failure may hide it.
+      const refusal = errors.find(isAccessRefusal);
+      if (refusal) throw refusal;
       // The next batch downloads while SQLite stores this one.
-      if (downloads.length === results.length) {
-        pendingResults = fetchBatch(context, batches[index + 1]);
-      }
+      if (errors.length === 0) pendingBatch = fetchBatch(context, batches[index + 1]);
       await storeDownloads(downloads);
-      throwIfAnyFailed(results);
+      if (errors.length > 0) throw errors[0];
       completedBytes += sumBytes(downloads.map(({ part }) => part));
       onProgress({ stage, completedBytes, totalBytes });
     }

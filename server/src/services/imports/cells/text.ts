@@ -4,6 +4,9 @@ import { CellError } from '../reading/errors';
 const TEXT_FORMULA = /^="(.*)"$/s;
 const ESCAPED_FORMULA = /^'(?=[=+\-@\uff1d\uff0b\uff0d\uff20])/;
 
+/** Printable ASCII with single spaces, which needs no normalization. */
+const PLAIN_WORDS = /^[!-~]+( [!-~]+)*$/;
+
 const FLAG_SPELLINGS = new Map([
   ...['yes', 'y', 'true', 't', '1', 'x'].map((text) => [text, true] as const),
   ...['no', 'n', 'false', 'f', '0', ''].map((text) => [text, false] as const),
@@ -17,7 +20,7 @@ export function cleanCellText(rawText: string): string {
 
 export function createTextParser(maxLength: number): (text: string) => string {
   return (rawText) => {
-    const text = rawText.replace(/\s+/g, ' ').normalize();
+    const text = PLAIN_WORDS.test(rawText) ? rawText : rawText.replace(/\s+/g, ' ').normalize();
     if (text === '' || text.length > maxLength) {
       throw new CellError(text, `is longer than ${maxLength} characters.`);
     }

@@ -7,7 +7,9 @@ export type CellValue = string | number | boolean | null | number[];
 export interface ReadContext {
   /** A later date is refused. */
   today: CalendarDate;
-  findStyleNumber: (styleId: string) => number | undefined;
+  styleNumbers: ReadonlyMap<string, number>;
+  /** Accepts an id that `styleNumbers` lacks. Without it, such an id is a problem. */
+  assignStyleNumber?: (styleId: string) => number;
 }
 
 export interface Column {

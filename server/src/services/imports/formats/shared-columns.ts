@@ -37,7 +37,10 @@ export function parseStyleId(text: string): string {
 }
 
 export function parseStyleNumber(text: string, context: ReadContext): number {
-  const styleNumber = context.findStyleNumber(parseStyleId(text));
+  const styleNumber =
+    context.styleNumbers.get(text) ??
+    context.styleNumbers.get(text.toLowerCase()) ??
+    context.assignStyleNumber?.(parseStyleId(text));
   if (styleNumber === undefined) throw new CellError(text, 'is not a style in the catalog.');
   return styleNumber;
 }

@@ -54,6 +54,9 @@ export async function openCsvTable(
 ): Promise<SourceTable> {
   const chunks = decodeChunks(source);
   const { value: firstChunk = { text: '', isLast: true } } = await chunks.next();
+  if (firstChunk.text.includes('\0')) {
+    throw createFileError('The file is not UTF-8 text. Save it as CSV UTF-8.');
+  }
   const { header, delimiter } = findHeader(firstChunk, columns);
 
   async function* readBatches(): AsyncGenerator<SourceRecord[]> {

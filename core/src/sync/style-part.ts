@@ -1,18 +1,13 @@
 import type { GuideEntry, OptionAdjustment } from '../valuation';
 import type { VehicleClass } from '../vehicles';
-import type { JsonPartKind } from './manifest';
-
-/** The content of a JSON part. `kind` keeps empty parts from sharing a hash. */
-export interface JsonPart<Row> {
-  kind: JsonPartKind;
-  rows: readonly Row[];
-}
+import { createInterner, type JsonPart } from './json-part';
 
 /** What the guide holds about a style, apart from values and state adjustments. */
 export type CatalogEntry = Pick<GuideEntry, 'style' | 'isRetired' | 'mileageRule' | 'options'>;
 
-export interface NumberedCatalogEntry extends CatalogEntry {
+export interface NumberedCatalogEntry extends Omit<CatalogEntry, 'options'> {
   styleNumber: number;
+  optionRows: OptionRow[];
 }
 
 type Flag = 0 | 1;
@@ -42,17 +37,12 @@ export type StyleRow = [
   details: StyleDetails,
 ];
 
-export type OptionRow = [code: string, label: string, amount: number, includedStandard: Flag];
+export type OptionRow = [code: string, label: string, amount: number, includedStandard: boolean];
 
 export interface StylePart extends JsonPart<StyleRow> {
   /** The distinct options of the part's styles, which `optionIndexes` refer to. */
   options: OptionRow[];
 }
-
-export type NumberedPattern = [key: string, styleNumbers: number[]];
-
-/** Patterns that share a VIN index key. */
-export type VinPatternRow = [indexKey: string, patterns: NumberedPattern[]];
 
 function toFlag(value: boolean): Flag {
   return value ? 1 : 0;
@@ -77,25 +67,17 @@ function encodeStyleRow(entry: NumberedCatalogEntry, optionIndexes: number[]): S
 }
 
 export function encodeStylePart(entries: readonly NumberedCatalogEntry[]): StylePart {
-  const options: OptionRow[] = [];
-  const optionIndexes = new Map<string, number>();
-
-  function internOption({ code, label, amount, includedStandard }: OptionAdjustment): number {
-    const row: OptionRow = [code, label, amount, toFlag(includedStandard)];
-    const key = row.join('\n');
-    const index = optionIndexes.get(key) ?? options.push(row) - 1;
-    optionIndexes.set(key, index);
-    return index;
-  }
-
-  const rows = entries.map((entry) => encodeStyleRow(entry, entry.options.map(internOption)));
-  return { kind: 'styles', rows, options };
+  const options = createInterner<OptionRow>();
+  const rows = entries.map((entry) =>
+    encodeStyleRow(entry, entry.optionRows.map(options.getIndex)),
+  );
+  return { kind: 'styles', rows, options: options.items };
 }
 
 // The decoders index their tuples: destructuring runs the iterator protocol, which is slow on Hermes.
 
 export function decodeOptionRow(row: OptionRow): OptionAdjustment {
-  return { code: row[0], label: row[1], amount: row[2], includedStandard: row[3] === 1 };
+  return { code: row[0], label: row[1], amount: row[2], includedStandard: row[3] };
 }
 
 function getOption(partOptions: readonly OptionAdjustment[], index: number): OptionAdjustment {

@@ -1,0 +1,27 @@
+import type { JsonPartKind } from './manifest';
+
+export interface JsonPart<Row> {
+  kind: JsonPartKind;
+  rows: readonly Row[];
+}
+
+/** Collects the distinct items of a part, so that its rows can refer to them by index. */
+export interface Interner<Item> {
+  items: Item[];
+  getIndex: (item: Item) => number;
+}
+
+export function createInterner<Item>(): Interner<Item> {
+  const items: Item[] = [];
+  const indexes = new Map<string, number>();
+  return {
+    items,
+    getIndex(item) {
+      const key = JSON.stringify(item);
+      const index = indexes.get(key);
+      if (index !== undefined) return index;
+      indexes.set(key, items.length);
+      return items.push(item) - 1;
+    },
+  };
+}
