@@ -1,48 +1,38 @@
-import type { VehicleStyle } from '@laneworth/core/vehicles';
 import { Command } from 'commander';
-import { stringify } from 'csv-stringify/sync';
-import { LineupError } from '../lineups/lineup-error';
-import { loadStyles } from '../lineups/load-styles';
-
-const EXPORT_COLUMNS = [
-  'id',
-  'year',
-  'make',
-  'model',
-  'series',
-  'bodyStyle',
-  'drive',
-  'engine',
-  'class',
-  'seriesRank',
-];
-
-function loadSelectedStyles(filePaths: string[]): VehicleStyle[] {
-  return filePaths.length > 0 ? loadStyles(filePaths) : loadStyles();
-}
+import { DataFileError } from '../lineups/data-file-error';
+import { runCheck } from './check-command';
+import { runExport } from './export-command';
+import { runScan } from './scan-command';
+import { runVin } from './vin-command';
 
 const program = new Command('catalog');
 
 program
-  .command('check [files...]')
-  .description('validate the line-up files')
-  .action((filePaths: string[]) => {
-    console.log(`${loadSelectedStyles(filePaths).length} styles`);
-  });
-
+  .command('check [lineups...]')
+  .description('validate the line-ups and the VIN rules')
+  .action(runCheck);
+program.command('export [lineups...]').description('print the styles as CSV').action(runExport);
 program
-  .command('export [files...]')
-  .description('print the styles as CSV')
-  .action((filePaths: string[]) => {
-    process.stdout.write(
-      stringify(loadSelectedStyles(filePaths), { header: true, columns: EXPORT_COLUMNS }),
-    );
+  .command('vin')
+  .description('print the styles of each VIN on standard input as a line of JSON')
+  .action(runVin);
+program
+  .command('scan')
+  .description('print the VINs that the scanner finds in the text on standard input')
+  .action(runScan);
+program
+  .command('extract <database>')
+  .description('remake the vPIC extract from a SQLite copy of vPIC')
+  .action(async (databasePath: string) => {
+    // Imported on demand, because its SQLite library is a development dependency.
+    const { runExtract } = await import('./extract-command');
+    runExtract(databasePath);
   });
 
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof LineupError)) throw error;
+  if (!(error instanceof DataFileError)) throw error;
   console.error(error.message);
   process.exitCode = 1;
 }

@@ -1,5 +1,5 @@
 import type { StyleName } from '@laneworth/core/vehicles';
-import type { LineupIssue } from './lineup-error';
+import type { DataFileIssue } from './data-file-error';
 import type { Generation, SeriesRow, YearLimitedValue, YearRange } from './lineup-schema';
 
 const CONFIGURATION_FIELDS = ['body', 'drive', 'engine'] as const;
@@ -57,11 +57,11 @@ function checkRow(row: SeriesRow, generation: Generation, variantCount: number):
 /** Issue paths are relative to the generation. */
 export function expandGeneration(generation: Generation): {
   variants: Variant[];
-  issues: LineupIssue[];
+  issues: DataFileIssue[];
 } {
   const variants: Variant[] = [];
   const issues = checkYearLimits(listConfigurationValues(generation), generation.years).map(
-    (message): LineupIssue => ({ path: [], message }),
+    (message): DataFileIssue => ({ path: [], message }),
   );
   generation.series.forEach((row, rowIndex) => {
     const rowVariants = [...expandRow(row, rowIndex, generation)];

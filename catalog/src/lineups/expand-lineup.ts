@@ -1,15 +1,15 @@
 import { formatVehicleName, type VehicleStyle } from '@laneworth/core/vehicles';
 import { expandGeneration } from './expand-generation';
-import type { LineupIssue } from './lineup-error';
+import type { DataFileIssue } from './data-file-error';
 import type { Lineup, LineupModel } from './lineup-schema';
 import { createStyleId } from './style-id';
 
 /** Raise this once EPA's and NHTSA's records cover the model year and the line-ups match them. */
-const FIRST_PROVISIONAL_YEAR = 2027;
+export const FIRST_PROVISIONAL_YEAR = 2027;
 
 export interface Expansion {
   styles: VehicleStyle[];
-  issues: LineupIssue[];
+  issues: DataFileIssue[];
 }
 
 /** Returns a function that numbers each year's series in order of first appearance. */
@@ -30,7 +30,7 @@ function expandModel(
   usedIds: Set<string>,
 ): Expansion {
   const styles: VehicleStyle[] = [];
-  const issues: LineupIssue[] = [];
+  const issues: DataFileIssue[] = [];
   const getSeriesRank = createSeriesRanker();
 
   model.generations.forEach((generation, generationIndex) => {

@@ -15,7 +15,7 @@ export interface YearLimitedValue {
 
 const LAST_VALID_MODEL_YEAR = new Date().getUTCFullYear() + 2;
 
-const yearRangeSchema = z
+export const yearRangeSchema = z
   .string()
   .regex(/^\d{4}(-\d{4})?$/, {
     error: (issue) => `"${issue.input}" is not a year or a range such as 2019-2021`,

@@ -14,3 +14,8 @@ export function replaceForbiddenLetters(text: string): string {
 export function getManufacturerCode(vin: string): string {
   return vin.slice(0, 3);
 }
+
+/** Lists the low-volume form of the code (positions 1-3 and 12-14), then the ordinary one. */
+export function listManufacturerCodes(vin: string): string[] {
+  return [getManufacturerCode(vin) + vin.slice(11, 14), getManufacturerCode(vin)];
+}

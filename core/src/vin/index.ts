@@ -1,14 +1,16 @@
-export { getManufacturerCode, VIN_ALPHABET, VIN_LENGTH } from './alphabet';
+export { listManufacturerCodes, VIN_ALPHABET, VIN_LENGTH } from './alphabet';
 export { computeCheckDigit, hasValidCheckDigit } from './check-digit';
 export { matchVinPatterns, matchVinStyleIds } from './match-patterns';
-export { getYearCode, listModelYears } from './model-year';
+export { getYearCode, listModelYears, YEAR_CODE_INDEX } from './model-year';
 export {
   formatPatternPositions,
   getPatternIndexKeys,
   getVinIndexKey,
+  isFallbackKey,
   normalizePatternKey,
   parsePatternPositions,
   type VinPattern,
 } from './pattern-key';
+export { findVinCandidates, type VinCandidates } from './scan-candidates';
 export { decodedVinSchema, vinSchema, type DecodedVin } from './schemas';
 export { normalizeVin, parseTypedVin, type TypedVin } from './typed-vin';

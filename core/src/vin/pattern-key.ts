@@ -1,7 +1,10 @@
 import { getManufacturerCode, VIN_ALPHABET } from './alphabet';
 import { YEAR_CODE_INDEX } from './model-year';
 
-/** `key` covers VIN positions 1-8, 10 and 11. Each is a character, a `[set]` or `*`. */
+/**
+ * `key` covers VIN positions 1-8, 10 and 11. Each is a character, a `[set]` or `*`. A fallback
+ * pattern has the empty set as its plant (position 11), so it applies only when no other does.
+ */
 export interface VinPattern {
   key: string;
   styleIds: string[];
@@ -21,10 +24,10 @@ function expandRange(_range: string, first: string, last: string): string {
 
 function parsePosition(token: string): string | null {
   if (token === '*') return VIN_ALPHABET;
+  if (token === '[]') return '';
   if (token.length === 1) return VIN_ALPHABET.includes(token) ? token : null;
   const characters = [...new Set(token.slice(1, -1).replace(/(\w)-(\w)/g, expandRange))].sort();
-  const isValid =
-    characters.length > 0 && characters.every((value) => VIN_ALPHABET.includes(value));
+  const isValid = characters.every((value) => VIN_ALPHABET.includes(value));
   return isValid ? characters.join('') : null;
 }
 
@@ -51,6 +54,7 @@ function getIndexedPositions(positions: readonly string[]): string[] {
 export function normalizePatternKey(text: string): string | null {
   const positions = parsePatternPositions(text.replace(/\s/g, '').toUpperCase());
   if (positions?.length !== KEY_POSITION_COUNT) return null;
+  if (positions.slice(0, -1).includes('')) return null;
   const indexKeyCount = getIndexedPositions(positions).reduce(
     (count, characters) => count * characters.length,
     1,
@@ -60,9 +64,11 @@ export function normalizePatternKey(text: string): string | null {
 
 /** Lists every value of `getVinIndexKey` that a VIN matching `key` can have. */
 export function getPatternIndexKeys(key: string): string[] {
-  const positions = parsePatternPositions(key);
-  if (positions?.length !== KEY_POSITION_COUNT) throw new Error(`invalid pattern key "${key}"`);
-  return getIndexedPositions(positions).reduce(
+  const tokens = key.match(TOKEN_REGEX);
+  if (tokens?.length !== KEY_POSITION_COUNT) throw new Error(`invalid pattern key "${key}"`);
+  const positions = getIndexedPositions(tokens).map((token) => parsePosition(token) ?? '');
+  if (positions.every((characters) => characters.length === 1)) return [positions.join('')];
+  return positions.reduce(
     (prefixes, characters) =>
       prefixes.flatMap((prefix) => [...characters].map((character) => prefix + character)),
     [''],
@@ -72,4 +78,8 @@ export function getPatternIndexKeys(key: string): string[] {
 /** Positions 1-3 and 10. */
 export function getVinIndexKey(vin: string): string {
   return getManufacturerCode(vin) + vin.charAt(YEAR_CODE_INDEX);
+}
+
+export function isFallbackKey(key: string): boolean {
+  return key.endsWith('[]');
 }

@@ -1,13 +1,13 @@
-/** A mistake in a parsed line-up, located by its path in the YAML document. */
-export interface LineupIssue {
+/** A mistake in a parsed data file, located by its path in the YAML document. */
+export interface DataFileIssue {
   path: readonly PropertyKey[];
   message: string;
 }
 
 /** Holds one `file:line: cause` message for each mistake. */
-export class LineupError extends Error {
+export class DataFileError extends Error {
   constructor(readonly messages: readonly string[]) {
     super(messages.join('\n'));
-    this.name = 'LineupError';
+    this.name = 'DataFileError';
   }
 }

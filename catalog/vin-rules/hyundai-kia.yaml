@@ -1,0 +1,8 @@
+makes: [Hyundai, Kia]
+groups:
+  - models: [Kona, Palisade, Santa Cruz, Santa Fe*, Tucson, Veracruz, Seltos, Sorento, Sportage, Telluride]
+    years: 2010-2023
+    positions:
+      - { position: 6, drive: { 2 3 4: FWD, C D: not FWD } }
+  - { models: [Santa Fe, Tucson, Veracruz], years: 2001-2009, positions: [{ position: 6, drive: { 1: FWD, 7: not FWD } }] }
+  - { models: [Sorento, Sportage], years: 1995-2009, positions: [{ position: 5, drive: { B D F: not 4WD, A C E: 4WD } }] }

@@ -1,0 +1,3 @@
+makes: Mercedes-Benz
+groups:
+  - { models: M-Class, vpicModels: ML-Class }
