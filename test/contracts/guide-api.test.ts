@@ -92,8 +92,8 @@ describe.each([
         figures: createFigures(10_000),
         mileageRule: { centsPerMileBelow: 8, centsPerMileAbove: 10, capPercent: 25 },
         options: [
-          { code: 'sunroof', label: 'Sunroof', amount: 400, includedStandard: false },
-          { code: 'alloy', label: 'Alloy wheels', amount: 150, includedStandard: true },
+          { code: 'SUNROOF', label: 'Sunroof', amount: 400, includedStandard: false },
+          { code: 'ALLOY', label: 'Alloy wheels', amount: 150, includedStandard: true },
         ],
         regionPercents: { CA: 2 },
       },

@@ -36,6 +36,7 @@ describe('a value file reads the same with', () => {
     ['a byte-order mark', `\ufeff${CLEAN}`],
     ['title rows', `Daily values, January\nValue date,1/5/2025\n\n${CLEAN}`],
     ['empty rows', `${HEADER}\n\n${ROW_A}\n , ,\n${ROW_B}\n,,,,,,,,,,,,\n`],
+    ['a row of totals', `${CLEAN}Total,,25500\n`],
     ['upper case', CLEAN.toUpperCase()],
     [
       'spelled-out names',
@@ -221,7 +222,7 @@ describe('other kinds', () => {
     [
       'auction-sales',
       'S1,dal,Dallas,1/5/25,a,1hgcv1f1-xja000001,"70,000 mi",3.50,$9000',
-      'S1,dal,Dallas,2025-01-05,a,1HGCV1F1XJA000001,70000,3.5,9000,no',
+      's1,dal,Dallas,2025-01-05,a,1HGCV1F1XJA000001,70000,3.5,9000,no',
     ],
   ])('%s are put in standard form', async (kind, row, expectedRow) => {
     expect((await checkCsv(addHeader(kind, row), kind)).split('\n')[1]).toBe(expectedRow);
@@ -233,7 +234,7 @@ describe('other kinds', () => {
     ['mileage-rules', 'cents_per_mile_below', 'a,8.5,10,25'],
     ['mileage-rules', 'cap_percent', 'a,8,10,12.345'],
     ['options', 'label', 'a,X,Coup\ufffd top,100,no'],
-    ['options', 'style_id', 'a,X,Roof,100,no\nA,X,Roof,200,no'],
+    ['options', 'style_id', 'a,X,Roof,100,no\nA,x,Roof,200,no'],
     ['state-adjustments', 'state', 'PR,car,1'],
     ['auction-sales', 'sale_id', '1.23E+11,dal,Dallas,1/5/25,a,,1,3,9000'],
     ['auction-sales', 'condition_grade', 'S1,dal,Dallas,1/5/25,a,,1,5.5,9000'],

@@ -46,10 +46,10 @@ const getStyle = (id: string) =>
 
 describe("an operator's import", () => {
   const OPTION_EDITS = [
-    'accord-lx,sunroof,Sunroof,500,no,',
+    'accord-lx,SUNROOF,Sunroof,500,no,',
     'accord-lx,alloy,,,,yes',
     'accord-lx,absent,,,,yes',
-    'f-150-xl,manual,w/o automatic,-700,no,',
+    'f-150-xl,MANUAL,w/o automatic,-700,no,',
   ];
   beforeEach(() => publishTestGuide(database, TEST_CATALOG));
 
@@ -132,8 +132,8 @@ describe("an operator's import", () => {
   });
 
   it('is exported with formulas escaped', async () => {
-    await publishRows('options', 'f-150-xl,x,=1+1,-700,no,');
-    expect(await exportRows(database, 'options')).toContain("f-150-xl,x,'=1+1,-700,no,");
+    await publishRows('options', 'f-150-xl,X,=1+1,-700,no,');
+    expect(await exportRows(database, 'options')).toContain("f-150-xl,X,'=1+1,-700,no,");
   });
 
   it.each(IMPORT_KINDS.filter((kind) => kind !== 'values'))(
@@ -141,7 +141,7 @@ describe("an operator's import", () => {
     async (kind) => {
       await publishRows(
         'options',
-        'f-150-xl,x,"=A1, ""B""",-700,no,',
+        'f-150-xl,X,"=A1, ""B""",-700,no,',
         'f-150-xl,y,"\'=""7""",1,no,',
       );
       await publishRows('auction-sales', SALE_ROW);

@@ -106,10 +106,10 @@ export const TEST_CATALOG = {
     capPercent: 25,
   })),
   options: [
-    { styleId: ACCORD.id, code: 'sunroof', label: 'Sunroof', amount: 400, includedStandard: false },
+    { styleId: ACCORD.id, code: 'SUNROOF', label: 'Sunroof', amount: 400, includedStandard: false },
     {
       styleId: ACCORD.id,
-      code: 'alloy',
+      code: 'ALLOY',
       label: 'Alloy wheels',
       amount: 150,
       includedStandard: true,

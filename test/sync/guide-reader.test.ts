@@ -131,7 +131,7 @@ it.each([
   [
     'options',
     'style_id,code,label,amount,included_standard,delete\naccord-lx,alloy,,,,yes',
-    [{ options: [{ code: 'sunroof' }] }],
+    [{ options: [{ code: 'SUNROOF' }] }],
   ],
   [
     'mileage-rules',

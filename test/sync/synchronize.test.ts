@@ -3,12 +3,7 @@ import { getCurrentManifest } from '@laneworth/server/services/sync/versions';
 import { describe, expect, it, vi } from 'vitest';
 import { rollBackNewest } from '../imports/guide-database';
 import { openNodeSqlite } from '../support/node-adapters';
-import {
-  createValueRow,
-  getPastDate,
-  publishValues,
-  TEST_GUIDE,
-} from '../support/test-guide';
+import { createValueRow, getPastDate, publishValues, TEST_GUIDE } from '../support/test-guide';
 import { openSyncedGuide, readGuideContent, registerSyncFixture } from './sync-fixture';
 import { openTestGuide, syncGuide } from './test-device';
 

@@ -66,6 +66,11 @@ export interface Manifest extends VersionHeader {
   parts: Part[];
 }
 
+export function subtractParts(parts: readonly Part[], excludedParts: readonly Part[]): Part[] {
+  const excludedHashes = new Set(excludedParts.map((part) => part.hash));
+  return parts.filter((part) => !excludedHashes.has(part.hash));
+}
+
 /** A device discards `snapshot` parts after use, so each delta to another version lists them. */
 export function computeSyncDelta(base: Manifest | null, target: Manifest): SyncDelta {
   const { parts, ...header } = target;
@@ -73,13 +78,11 @@ export function computeSyncDelta(base: Manifest | null, target: Manifest): SyncD
     return { ...header, baseVersion: base.dataVersion, addedParts: [], removedHashes: [] };
   }
   const heldParts = base?.parts.filter((part) => part.kind !== 'snapshot') ?? [];
-  const heldHashes = new Set(heldParts.map((part) => part.hash));
-  const targetHashes = new Set(parts.map((part) => part.hash));
   return {
     ...header,
     baseVersion: base?.dataVersion ?? null,
-    addedParts: parts.filter((part) => !heldHashes.has(part.hash)),
-    removedHashes: [...heldHashes].filter((hash) => !targetHashes.has(hash)),
+    addedParts: subtractParts(parts, heldParts),
+    removedHashes: subtractParts(heldParts, parts).map((part) => part.hash),
   };
 }
 

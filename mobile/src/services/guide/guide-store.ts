@@ -5,8 +5,11 @@ import type { SqliteConnection } from '../../ports/sqlite';
 import { openDeviceDatabase, type SqlExecutor } from '../db/device-database';
 import { CONTENT_TABLES, GUIDE_MIGRATIONS } from './guide-schema';
 import type { GuideStatus } from './guide-types';
-import { activateParts } from './part-storage';
+import { activateParts, deleteParts } from './part-storage';
 import { type CurrentValues, writeCurrentValues } from './value-pages';
+
+/** A sync writes in bulk, and this needs a quarter of the default's I/O calls. */
+const PAGE_BYTES = 16 * 1024;
 
 export interface GuideState {
   header: VersionHeader;
@@ -15,7 +18,8 @@ export interface GuideState {
 
 export interface VersionSwitch {
   state: GuideState;
-  parts: readonly Part[];
+  addedParts: readonly Part[];
+  removedParts: readonly Part[];
   /** Null keeps the stored values. */
   values: CurrentValues | null;
 }
@@ -44,6 +48,7 @@ export function toGuideStatus({ header, hasHistory }: GuideState): GuideStatus {
 }
 
 export async function openGuideStore(connection: SqliteConnection): Promise<GuideStore> {
+  await connection.execAsync(`pragma page_size = ${PAGE_BYTES}`);
   const database = await openDeviceDatabase(connection, GUIDE_MIGRATIONS);
   const [row] = await database.queryRows<{ content: string }>('select content from guide_state');
   const runWithVersionLock = pLimit(1);
@@ -64,7 +69,8 @@ export async function openGuideStore(connection: SqliteConnection): Promise<Guid
     switchVersion: (signal, change) =>
       runWithVersionLock(async () => {
         await runWrite(signal, async (transaction) => {
-          await activateParts(transaction, change.parts);
+          await activateParts(transaction, change.addedParts);
+          await deleteParts(transaction, change.removedParts);
           if (change.values) await writeCurrentValues(transaction, change.values);
           await transaction.runStatement('insert or replace into guide_state values (1, ?)', [
             JSON.stringify(change.state),

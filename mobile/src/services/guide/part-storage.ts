@@ -90,20 +90,13 @@ export async function deleteParts(transaction: SqlExecutor, parts: readonly Part
   );
 }
 
-/** Makes `parts` the active ones, and deletes those that they replace and any used snapshot. */
 export async function activateParts(
   transaction: SqlExecutor,
   parts: readonly Part[],
 ): Promise<void> {
-  const hashes = formatHashes(parts);
   await transaction.runStatement(
-    `delete from part
-     where kind = 'snapshot' or (is_active and hash not in (select value from json_each(?)))`,
-    [hashes],
-  );
-  await transaction.runStatement(
-    'update part set is_active = 1 where not is_active and hash in (select value from json_each(?))',
-    [hashes],
+    'update part set is_active = 1 where hash in (select value from json_each(?))',
+    [formatHashes(parts)],
   );
 }
 

@@ -6,8 +6,8 @@ import {
 } from '@laneworth/core/sync';
 import type { SqlExecutor } from '../db/device-database';
 
-/** A `value_page` row of this many styles just fits one 4 KB page of SQLite. */
-const STYLES_PER_PAGE = 88;
+/** A `value_page` row of this many styles just fits one 16 KB page of SQLite. */
+const STYLES_PER_PAGE = 354;
 const FIGURES_BYTES = FIGURE_COUNT * Int32Array.BYTES_PER_ELEMENT;
 const LISTING_DAY_BYTES = Uint16Array.BYTES_PER_ELEMENT;
 

@@ -6,8 +6,9 @@ import type { GuideState } from '../guide-store';
 import { selectStyles, type StyleFilter } from './style-query';
 import type { VersionCache } from './version-cache';
 
-const ENTRY_COLUMNS =
-  'part.id, json_array(number, style.id, year, make, model, is_retired, json(details))';
+/** `json_array` would parse `details` only to write it out again. */
+const ENTRY_JSON = `format('[%d,[%d,%s,%d,%s,%s,%d,%s]]', part.id, number, json_quote(style.id),
+  year, json_quote(make), json_quote(model), is_retired, details)`;
 
 type EntryRow = [partId: number, styleRow: StyleRow];
 
@@ -22,11 +23,7 @@ async function readEntries(
   { database, state, cache }: ActiveVersion,
   filter: StyleFilter,
 ): Promise<GuideEntry[]> {
-  const { rows, matrix, listingDays } = await selectStyles<EntryRow>(
-    database,
-    ENTRY_COLUMNS,
-    filter,
-  );
+  const { rows, matrix, listingDays } = await selectStyles<EntryRow>(database, ENTRY_JSON, filter);
   const partOptions = await cache.getPartOptions(rows.map((row) => row[0]));
   const regionPercents = await cache.getRegionPercents();
   const newestDate = state.header.values?.valueDate ?? null;

@@ -5,7 +5,7 @@ import type { ModelSummary } from '../guide-types';
 import type { ActiveVersion } from './entries';
 import { selectStyles } from './style-query';
 
-const MODEL_COLUMNS = 'number, model, details ->> 0, details ->> 1';
+const MODEL_JSON = 'json_array(number, model, details ->> 0, details ->> 1)';
 const WHOLESALE_AVERAGE_INDEX = getFigureIndex(WHOLESALE_AVERAGE);
 
 type ModelRow = [styleNumber: number, model: string, vehicleClass: VehicleClass, bodyStyle: string];
@@ -39,7 +39,7 @@ export async function listModels(
   year: number,
   make: string,
 ): Promise<ModelSummary[]> {
-  const { rows, matrix } = await selectStyles<ModelRow>(database, MODEL_COLUMNS, {
+  const { rows, matrix } = await selectStyles<ModelRow>(database, MODEL_JSON, {
     condition: 'year = ? and make = ? and not is_retired',
     parameters: [year, make],
   });

@@ -18,7 +18,7 @@ export interface StyleSelection<Row> {
 }
 
 interface AggregateRow {
-  rows: string;
+  rows: string | null;
   figures: Uint8Array | null;
   listingDays: Uint8Array | null;
 }
@@ -31,15 +31,15 @@ function copyToBuffer(bytes: Uint8Array | null | undefined): ArrayBuffer {
 /**
  * Reads the active styles that match, with their current values. SQLite aggregates them into one
  * result row, because the driver's cost is per row and column.
- * @param columns The SQL expressions that make up the tuple `Row`.
+ * @param rowJson An SQL expression for the JSON text of one `Row`.
  */
 export async function selectStyles<Row>(
   database: SqlExecutor,
-  columns: string,
+  rowJson: string,
   { condition, parameters }: StyleFilter,
 ): Promise<StyleSelection<Row>> {
   const [result] = await database.queryRows<AggregateRow>(
-    `select json_group_array(json_array(${columns})) as "rows",
+    `select '[' || group_concat(${rowJson}) || ']' as "rows",
        ${FIGURES_AGGREGATE} as figures, ${LISTING_DAYS_AGGREGATE} as listingDays
      from style cross join part on part.id = style.key >> ${PART_ID_SHIFT} ${JOIN_VALUE_PAGE}
      where part.is_active and ${condition}`,

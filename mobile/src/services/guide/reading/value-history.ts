@@ -16,11 +16,11 @@ export async function getValueHistory(
   { database, state }: ActiveVersion,
   styleId: string,
 ): Promise<DailyFigures[]> {
-  const { rows, matrix } = await selectStyles<[styleNumber: number]>(database, 'number', {
+  const { rows, matrix } = await selectStyles<number>(database, 'number', {
     condition: 'style.id = ?',
     parameters: [styleId],
   });
-  const styleNumber = rows[0]?.[0];
+  const [styleNumber] = rows;
   const { values } = state.header;
   if (styleNumber === undefined || !values) return [];
 

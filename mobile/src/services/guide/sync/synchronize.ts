@@ -1,4 +1,4 @@
-import { applySyncDelta, type Manifest } from '@laneworth/core/sync';
+import { applySyncDelta, type Manifest, type Part, subtractParts } from '@laneworth/core/sync';
 import { toGuideStatus } from '../guide-store';
 import { deleteParts, listStoredParts, type StoredPart } from '../part-storage';
 import type { CurrentValues } from '../value-pages';
@@ -13,11 +13,18 @@ import {
 
 async function switchVersion(
   { store, signal, onSwitch }: SyncContext,
+  activeParts: readonly Part[],
   { parts, ...header }: Manifest,
   { values, hasHistory }: { values: CurrentValues | null; hasHistory: boolean },
 ): Promise<void> {
   const state = { header, hasHistory };
-  await store.switchVersion(signal, { state, parts, values });
+  const usedSnapshotParts = parts.filter((part) => part.kind === 'snapshot');
+  await store.switchVersion(signal, {
+    state,
+    values,
+    addedParts: subtractParts(parts, activeParts),
+    removedParts: [...subtractParts(activeParts, parts), ...usedSnapshotParts],
+  });
   onSwitch(toGuideStatus(state));
 }
 
@@ -27,8 +34,8 @@ async function deleteObsoleteDownloads(
   storedParts: readonly StoredPart[],
   target: Manifest,
 ): Promise<void> {
-  const targetHashes = new Set(target.parts.map((part) => part.hash));
-  const parts = storedParts.filter((part) => !part.isActive && !targetHashes.has(part.hash));
+  const inactiveParts = storedParts.filter((part) => !part.isActive);
+  const parts = subtractParts(inactiveParts, target.parts);
   if (parts.length === 0) return;
   await store.runWrite(signal, (transaction) => deleteParts(transaction, parts));
 }
@@ -36,6 +43,7 @@ async function deleteObsoleteDownloads(
 /** Switches as soon as lookups work, which is safe only when the device has no history to lose. */
 async function runFirstSync(
   context: SyncContext,
+  activeParts: readonly Part[],
   target: Manifest,
   downloadParts: DownloadParts,
 ): Promise<void> {
@@ -47,11 +55,16 @@ async function runFirstSync(
     const matrix = await decodeSnapshot(context, target);
     const values = { matrix, listingDays: await readListingDays(context, target) };
     const hasHistory = historyParts.length === 0;
-    await switchVersion(context, { ...target, parts: lookupParts }, { values, hasHistory });
+    await switchVersion(
+      context,
+      activeParts,
+      { ...target, parts: lookupParts },
+      { values, hasHistory },
+    );
     if (hasHistory) return;
   }
   await downloadParts(historyParts, 'history');
-  await switchVersion(context, target, { values: null, hasHistory: true });
+  await switchVersion(context, lookupParts, target, { values: null, hasHistory: true });
 }
 
 async function runUpdate(
@@ -63,7 +76,7 @@ async function runUpdate(
   const keptParts = target.parts.filter((part) => part.kind !== 'snapshot');
   await downloadParts(keptParts, 'update');
   if (hasSameCurrentValues(base, target)) {
-    return switchVersion(context, target, { values: null, hasHistory: true });
+    return switchVersion(context, base.parts, target, { values: null, hasHistory: true });
   }
 
   let matrix = await advanceMatrix(context, base, target);
@@ -72,7 +85,7 @@ async function runUpdate(
     matrix = await decodeSnapshot(context, target);
   }
   const values = { matrix, listingDays: await readListingDays(context, target) };
-  await switchVersion(context, target, { values, hasHistory: true });
+  await switchVersion(context, base.parts, target, { values, hasHistory: true });
 }
 
 export async function synchronizeGuide(context: SyncContext): Promise<void> {
@@ -90,6 +103,6 @@ export async function synchronizeGuide(context: SyncContext): Promise<void> {
   if (state?.hasHistory && state.header.values) {
     await runUpdate(context, { ...state.header, parts: activeParts }, target, downloadParts);
   } else {
-    await runFirstSync(context, target, downloadParts);
+    await runFirstSync(context, activeParts, target, downloadParts);
   }
 }

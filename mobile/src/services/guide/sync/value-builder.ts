@@ -8,6 +8,7 @@ import {
   type Part,
   type PartKind,
   resizeMatrix,
+  subtractParts,
   type ValueMatrix,
 } from '@laneworth/core/sync';
 import { deleteParts, readBlocks } from '../part-storage';
@@ -24,8 +25,7 @@ function listParts({ parts }: Manifest, kind: PartKind): Part[] {
 
 /** The parts of `kind` that `manifest` has and `other` lacks. */
 function listExclusiveParts(manifest: Manifest, other: Manifest, kind: PartKind): Part[] {
-  const otherHashes = new Set(listParts(other, kind).map((part) => part.hash));
-  return listParts(manifest, kind).filter((part) => !otherHashes.has(part.hash));
+  return subtractParts(listParts(manifest, kind), listParts(other, kind));
 }
 
 async function applyParts(

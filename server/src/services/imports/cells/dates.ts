@@ -1,4 +1,9 @@
-import { addCalendarDays, type CalendarDate, toCalendarDate } from '@laneworth/core/calendar';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  formatCalendarDate,
+  toCalendarDate,
+} from '@laneworth/core/calendar';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { LRUCache } from 'lru-cache';
@@ -61,6 +66,10 @@ const parsedDates = new LRUCache<string, CalendarDate>({
 
 export function parsePastDate(text: string, { today }: Pick<ReadContext, 'today'>): CalendarDate {
   const date = parsedDates.get(text) ?? parsedDates.memo(text);
-  if (date > today) throw new CellError(text, `is in the future. Today is ${today}.`);
+  if (date > today)
+    throw new CellError(
+      text,
+      `is in the future: ${formatCalendarDate(date)} is after ${formatCalendarDate(today)}.`,
+    );
   return date;
 }

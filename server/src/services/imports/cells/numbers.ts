@@ -31,8 +31,7 @@ function parseMagnitude(digits: string, cellText: string, max: number): number {
     throw new CellError(cellText, 'may have lost digits. Format the column as a plain number.');
   }
   if (AMBIGUOUS_POINT.test(digits) && Number(digits.replace('.', '')) <= max) {
-    const readings = `${Number(digits)} or ${digits.replace('.', '')}`;
-    throw new CellError(cellText, `is ambiguous. Write ${readings}.`);
+    throw new CellError(cellText, 'is ambiguous. If the point separates thousands, remove it.');
   }
   for (const form of DECIMAL_FORMS) {
     const [, integer, fraction = '0'] = form.exec(digits) ?? [];
@@ -42,7 +41,6 @@ function parseMagnitude(digits: string, cellText: string, max: number): number {
 }
 
 function parseNumber(text: string, { unit, max }: NumberRules): number {
-  if (PLAIN_INTEGER.test(text)) return Number(text);
   const signedDigits = (unit ? text.replace(unit, '') : text).replace(/^'?\+?/, '').trim();
   const negative = NEGATIVE_FORMS.exec(signedDigits);
   if (!negative) return parseMagnitude(signedDigits, text, max);
@@ -55,7 +53,7 @@ export function createNumberParser(rules: NumberRules): (text: string) => number
   const precision = maxDecimals === 0 ? 'a whole number' : `a multiple of ${1 / scale}`;
 
   return (text) => {
-    const value = parseNumber(text, rules);
+    const value = PLAIN_INTEGER.test(text) ? Number(text) : parseNumber(text, rules);
     if (value < 0 && min >= 0) throw new CellError(text, 'is negative.');
     if (value < min || value > max) {
       throw new CellError(text, `is not from ${formatInteger(min)} to ${formatInteger(max)}.`);

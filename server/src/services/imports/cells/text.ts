@@ -31,8 +31,11 @@ export function createTextParser(maxLength: number): (text: string) => string {
   };
 }
 
-/** An id or a code has no spaces, so that one cell can list several. */
-export function createCodeParser(maxLength: number): (text: string) => string {
+/** An id or a code has one letter case, so that two spellings cannot make two rows. */
+export function createCodeParser(
+  maxLength: number,
+  letterCase: 'lower' | 'upper',
+): (text: string) => string {
   return (text) => {
     if (!/^[a-z0-9][\w.+/:#-]*$/i.test(text) || text.length > maxLength) {
       throw new CellError(text, `must be up to ${maxLength} letters, digits and . _ - + / : #.`);
@@ -40,7 +43,7 @@ export function createCodeParser(maxLength: number): (text: string) => string {
     if (/^\d(\.\d+)?e\+\d+$/i.test(text)) {
       throw new CellError(text, 'was rounded by a spreadsheet. Format the column as text.');
     }
-    return text;
+    return letterCase === 'lower' ? text.toLowerCase() : text.toUpperCase();
   };
 }
 

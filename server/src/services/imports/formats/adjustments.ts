@@ -36,7 +36,7 @@ export const OPTIONS_FORMAT: FileFormat = {
   kind: 'options',
   columns: [
     { ...STYLE_REFERENCE_COLUMN, isKey: true },
-    { name: 'code', isKey: true, parse: createCodeParser(MAX_OPTION_CODE_LENGTH) },
+    { name: 'code', isKey: true, parse: createCodeParser(MAX_OPTION_CODE_LENGTH, 'upper') },
     { name: 'label', parse: createTextParser(MAX_OPTION_LABEL_LENGTH) },
     { name: 'amount', parse: parseSignedAmount },
     { name: 'included_standard', parse: parseFlag },

@@ -9,7 +9,7 @@ import { parseAmount, parseMiles, STYLE_REFERENCE_COLUMN } from './shared-column
 const MAX_ID_LENGTH = 80;
 const MAX_AUCTION_NAME_LENGTH = 120;
 
-const parseId = createCodeParser(MAX_ID_LENGTH);
+const parseId = createCodeParser(MAX_ID_LENGTH, 'lower');
 
 function parseVin(text: string): string {
   const { status, vin } = parseTypedVin(text);

@@ -29,12 +29,7 @@ export function createPercentParser(min: number, max: number): (text: string) =>
   return createNumberParser({ min, max, maxDecimals: 2, unit: /%/ });
 }
 
-const parseStyleCode = createCodeParser(MAX_STYLE_ID_LENGTH);
-
-/** Style ids are case-insensitive, and stored in lower case. */
-export function parseStyleId(text: string): string {
-  return parseStyleCode(text).toLowerCase();
-}
+export const parseStyleId = createCodeParser(MAX_STYLE_ID_LENGTH, 'lower');
 
 export function parseStyleNumber(text: string, context: ReadContext): number {
   const styleNumber =

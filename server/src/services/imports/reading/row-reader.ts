@@ -18,6 +18,8 @@ import { CellError, createFileError, InvalidFileError } from './errors';
 import { matchHeader } from './header';
 import type { SourceTable } from './source-table';
 
+const TOTAL_LABEL = /^\s*(grand )?totals?:?\s*$/i;
+
 export interface RowReader {
   /** Optional columns that the file lacks. */
   absentColumns: Column[];
@@ -30,12 +32,13 @@ function isBlank(text: string): boolean {
   return text.trim() === '';
 }
 
-/** Files that were joined repeat their header. */
+/** Joined files repeat their header, and a spreadsheet may add a row of totals. */
 function isDataRecord({ cells }: SourceRecord, header: SourceRecord): boolean {
   const isHeader =
     cells.length === header.cells.length &&
     cells.every((text, index) => text === header.cells[index]);
-  return !isHeader && !cells.every(isBlank);
+  const firstText = cells.find((text) => !isBlank(text));
+  return !isHeader && firstText !== undefined && !TOTAL_LABEL.test(firstText);
 }
 
 export function createRowReader(
