@@ -159,7 +159,7 @@ models:
         engine: 3.3L V6
         series:
           - { name: L, drive: FWD, engine: 2.4L I4 }
-          - { name: LX, engine: [2.4L I4, 3.3L V6 (2016-2019)] }
+          - { name: LX, engine: [2.4L I4, 3.3L V6] }
           - S (2019-2020)
           - { name: EX, engine: [2.0L I4 Turbo (2016-2018), 3.3L V6] }
           - EX Sport (2019)
