@@ -1,11 +1,11 @@
 export function getOrCreate<Key, Value>(
   map: Map<Key, Value>,
   key: Key,
-  create: () => Value,
+  create: (key: Key) => Value,
 ): Value {
   let value = map.get(key);
   if (value === undefined) {
-    value = create();
+    value = create(key);
     map.set(key, value);
   }
   return value;
@@ -27,7 +27,7 @@ export function groupBy<Item, Key>(
 
 export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const values = new Map<Key, Value>();
-  return (key) => values.get(key) ?? getOrCreate(values, key, () => compute(key));
+  return (key) => getOrCreate(values, key, compute);
 }
 
 export function listUnique<Item>(items: Iterable<Item>): Item[] {

@@ -40,6 +40,8 @@ groups:
     years: 2012-
     positions:
       - { position: 7, body: { A B: Regular Cab*, C D E F G H J K R S: Crew Cab*, L M N P T: Mega Cab* } }
+  # vPIC gives every Dakota of these years the trim Base.
+  - { models: Dakota, years: 2000-2001, ignoresVpicTrims: true }
   - models: Dakota
     positions:
       - { position: 5, drive: { E L N: 2WD, G R W: 4WD } }

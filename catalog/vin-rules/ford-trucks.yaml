@@ -49,6 +49,7 @@ groups:
   - models: Maverick
     positions:
       - { position: 7, drive: { A E H M: FWD, B F J S: AWD } }
+  # vPIC gives these Rangers, and many Econolines, the trim XL whatever their series.
   - { models: Ranger, years: 1991-1997, ignoresVpicTrims: true }
   - models: [E-100, E-150, E-250, E-350]
     ignoresVpicTrims: true

@@ -7,6 +7,7 @@ groups:
   - { models: Sixty Special, vpicModels: 60 Special }
   - { models: Fleetwood, years: 1991-1992, vpicModels: 60 Special }
   - { models: Cutlass Cruiser, years: 1984-1995, vpicModels: Cutlass Ciera }
+  - { models: [Cutlass Ciera, Cutlass Cruiser], years: 1987-1995, positions: [{ position: 6, body: { 8: '*Wagon', other: not *Wagon } }] }
   - { models: Sunbird, years: 1988-1993, prefixes: [1G2JU] }
   - { models: Sunfire, years: 1995, vpicModels: Sunbird }
   - { models: S-Series, vpicModels: [SC*, SL*, SW*] }
@@ -26,6 +27,7 @@ groups:
       - { position: 5, drive: { C S: 2WD, K T V: not 2WD } }
   - { models: '*Blazer', years: 1992-1994, positions: [{ position: 5, model: { K: Blazer, S T: S-10 Blazer } }] }
   - { models: Envoy, years: 1998-2000, prefixes: [1GKDT13W] }
+  - { models: Suburban, years: 1992-1999, vpicModels: Yukon XL }
   - { models: Yukon XL, vpicModels: Yukon }
   - { models: [Escalade ESV, Escalade EXT], years: 2002-2016, vpicModels: Escalade }
   - models: [Avalanche, Suburban, Tahoe, Yukon*, Escalade*, not Escalade IQ*]
@@ -58,12 +60,14 @@ groups:
       - { position: 7, model: { 3: [Trailblazer, Envoy, Rainier, Bravada], 6: [Trailblazer EXT, Envoy XL], 2: Envoy XUV } }
   - { models: [Traverse, Acadia, Enclave, Outlook], years: 2007-2024, positions: [{ position: 5, drive: { R: FWD, V: AWD } }] }
   - models: [Equinox, Torrent]
+    vpicTrims: { 2FL: LT }
     positions:
       - { position: 6, years: 2005-2007, drive: { 1 6: FWD, 2 7: AWD } }
       - { position: 4, years: 2010-2017, drive: { A: FWD } }
       - { position: 6, years: 2018-2024, drive: { H J K L M N P: FWD, S T U V W X Y: AWD } }
   - { models: Equinox, years: 2027-, prefixes: [3GNAR] }
   - { models: [Equinox*, Blazer*], years: 2024-, positions: [{ position: 4, model: { A KB: not *EV, 7 KD: '*EV' } }] }
+  - { models: Acadia*, years: 2017, positions: [{ position: 5, model: { R V: Acadia Limited, N: Acadia } }] }
   - { models: Trax, years: 2015-2022, positions: [{ position: 6, drive: { K L M: FWD, N P R: AWD } }] }
   - { models: Encore, positions: [{ position: 6, drive: { 1 A B C D: FWD, 2 E F G H: AWD } }] }
   - { models: [XT4, XT5], positions: [{ position: 6, drive: { A C E: FWD, B D F: AWD } }] }

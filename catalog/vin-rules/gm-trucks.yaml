@@ -22,6 +22,7 @@ groups:
     positions:
       - { position: 8, engine: { C: 4.8L V8, 0 3 J M: 5.3L V8, K Y: 6.0L V8, 5: 6.0L V8 Hybrid, 8: 6.2L V8, 6: 6.6L* } }
   - { models: [Silverado*HD, Sierra*HD], vpicModels: [Silverado HD, Sierra HD] }
+  - { models: ['*1500 LD', '*1500 Limited'], vpicModels: [Silverado LD, Silverado LTD, Sierra Limited] }
   # vPIC reads position 6 as the trim from 2007, but it still gave the weight class.
   - { models: [Sierra*, Silverado*, Avalanche, Suburban, Tahoe, Yukon*], years: 2007-2008, ignoresVpicTrims: true }
   - { models: [Colorado, Canyon, Trailblazer, Envoy], years: 2007-2009, ignoresVpicTrims: true }

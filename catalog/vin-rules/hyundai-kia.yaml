@@ -6,3 +6,4 @@ groups:
       - { position: 6, drive: { 2 3 4: FWD, C D: not FWD } }
   - { models: [Santa Fe, Tucson, Veracruz], years: 2001-2009, positions: [{ position: 6, drive: { 1: FWD, 7: not FWD } }] }
   - { models: [Sorento, Sportage], years: 1995-2009, positions: [{ position: 5, drive: { B D F: not 4WD, A C E: 4WD } }] }
+  - { models: Soul*, years: 2015-2019, positions: [{ position: 8, model: { E: Soul EV, other: Soul } }] }

@@ -3,6 +3,7 @@ groups:
   - { models: Chiron, years: 2022-2024, prefixes: [VF9S*3V3] }
   - { models: Sedan, vpicModels: CODA }
   - { models: F355, vpicModels: 355* }
+  - { models: F430, vpicModels: 430 }
   - { models: 512, years: 1992, vpicModels: Testarossa }
   - { models: California, years: 2009, prefixes: [ZFFLJ65] }
   - { models: Sprinter*, vpicMake: Sprinter (Dodge or Freightliner) }

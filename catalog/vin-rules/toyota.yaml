@@ -3,6 +3,7 @@ groups:
   - { models: [FR-S, iA, iM, iQ, tC, xA, xB, xD], vpicMake: Toyota }
   - { models: Matrix, vpicModels: Corolla Matrix }
   - { models: Prius Plug-in, years: 2025-, vpicModels: Prius Prime* }
+  - { models: [Prius, Prius Plug-in], years: 2012-2015, positions: [{ position: 8, model: { U: Prius, P: Prius Plug-in } }] }
   - { models: RAV4 Plug-in, vpicModels: RAV4 Prime* }
   - { models: Celica Supra, vpicModels: Supra }
   - models: Pickup
@@ -11,6 +12,7 @@ groups:
       - { position: 6, years: 1984-1995, drive: { 5 7 8 9: 2WD, 0 1 6: 4WD } }
       - { position: 6, years: 1989-1995, body: { 0 8: Regular Cab, 1 9: Xtracab } }
   - { models: T100, positions: [{ position: 6, drive: { 1: 2WD, 2: 4WD } }] }
+  # vPIC's grades for the Tacoma are not the names it was sold under.
   - models: Tacoma
     years: 1996-2015
     ignoresVpicTrims: true
@@ -48,6 +50,7 @@ groups:
     vpicTrims: { SR5: [SR, TRD Pro, Trail Edition], TRD Pro: [SR, SR5], Limited: Nightshade, Platinum: 1794 Edition }
   - { models: 4Runner, years: 1996-2019, positions: [{ position: 4, drive: { G Z: 2WD, B H: 4WD } }] }
   - { models: Sequoia, years: 2001-2019, positions: [{ position: 4, drive: { K Y Z: 2WD, B D J: 4WD } }] }
+  # The Limited has the same codes as the base series.
   - { models: Highlander, years: 2001-2007, ignoresVpicTrims: true }
   - models: Highlander
     positions:

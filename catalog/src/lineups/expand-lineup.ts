@@ -48,7 +48,13 @@ function expandModel(
       usedIds.add(id);
       styles.push({
         id,
-        ...name,
+        year,
+        make,
+        model: model.model,
+        series,
+        bodyStyle,
+        drive,
+        engine,
         class: generation.class ?? model.class,
         seriesRank: getSeriesRank(year, series),
         msrp: null,

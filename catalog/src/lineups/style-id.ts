@@ -1,13 +1,26 @@
 import type { StyleName } from '@laneworth/core/vehicles';
+import { memoize } from '../collections';
 
-/** Derives the id from the style's own name alone, so that no edit elsewhere can change it. */
-export function createStyleId(name: StyleName): string {
-  return [name.year, name.make, name.model, name.series, name.bodyStyle, name.drive, name.engine]
-    .join(' ')
+const createSlug = memoize((text: string) =>
+  text
     .normalize('NFD')
     .toLowerCase()
     .replaceAll('+', ' plus ')
     .replaceAll('!', ' exclaim ')
     .replace(/\p{Mark}/gu, '')
-    .replace(/[^a-z0-9.]+/g, '-');
+    .replace(/[^a-z0-9.]+/g, '-')
+    .replace(/^-|-$/g, ''),
+);
+
+/** Derives the id from the style's own name alone, so that no edit elsewhere can change it. */
+export function createStyleId({
+  year,
+  make,
+  model,
+  series,
+  bodyStyle,
+  drive,
+  engine,
+}: StyleName): string {
+  return [String(year), make, model, series, bodyStyle, drive, engine].map(createSlug).join('-');
 }

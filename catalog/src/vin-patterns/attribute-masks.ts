@@ -46,6 +46,14 @@ function selectBody(family: StyleFamily, value: string): StyleMask {
   return family.selectMask('bodyStyle', (body) => bodyStyles?.test(body) ?? true);
 }
 
+/** vPIC marks mild hybrids too, so its mark alone never means a plug-in hybrid. */
+function selectHybrid(family: StyleFamily, value: string): StyleMask {
+  const hybridMask = family.selectMask('engine', (engine) => engine.includes('Hybrid'));
+  if (value === 'No') return family.fullMask & ~hybridMask;
+  const plugInMask = family.selectMask('engine', (engine) => engine.includes('Plug-in'));
+  return hybridMask === plugInMask ? family.fullMask : hybridMask;
+}
+
 /** Each returns the styles that agree with a value of the attribute. */
 export const ATTRIBUTE_SELECTORS: Record<Exclude<Attribute, 'trim'>, MaskSelector> = {
   cylinders: (family, value) =>
@@ -56,8 +64,7 @@ export const ATTRIBUTE_SELECTORS: Record<Exclude<Attribute, 'trim'>, MaskSelecto
       'engine',
       (engine) => (/Diesel|CNG|Electric/.exec(engine)?.[0] ?? 'Gasoline') === value,
     ),
-  hybrid: (family, value) =>
-    family.selectMask('engine', (engine) => engine.includes('Hybrid') === (value === 'Yes')),
+  hybrid: selectHybrid,
   turbo: (family, value) =>
     family.selectMask('engine', (engine) =>
       value === 'Yes' ? /Turbo|Supercharged/.test(engine) : !engine.includes('Turbo'),

@@ -86,16 +86,12 @@ function listSuffixes(rules: MatchingRules, fullMask: StyleMask, index: number):
   if (index === POSITION_COUNT) {
     return [{ positions: [], mask: applyConstraints(fullMask, rules.constraints, rules.keys) }];
   }
-  const classes = listCharacterClasses(rules, index);
   const branches: { classes: string[]; suffix: KeySuffix }[] = [];
-  for (const characters of classes) {
-    const classRules =
-      classes.length === 1
-        ? rules
-        : {
-            keys: filterRules(rules.keys, index, characters.charAt(0)),
-            constraints: filterRules(rules.constraints, index, characters.charAt(0)),
-          };
+  for (const characters of listCharacterClasses(rules, index)) {
+    const classRules = {
+      keys: filterRules(rules.keys, index, characters.charAt(0)),
+      constraints: filterRules(rules.constraints, index, characters.charAt(0)),
+    };
     for (const suffix of listSuffixes(classRules, fullMask, index + 1)) {
       const branch = branches.find((candidate) => isSameSuffix(candidate.suffix, suffix));
       if (branch) branch.classes.push(characters);
