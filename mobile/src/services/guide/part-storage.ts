@@ -1,5 +1,6 @@
 import { type Block, decodeBlockPart, type Part, type PartKind } from '@laneworth/core/sync';
 import type { SqlExecutor } from '../db/device-database';
+import { buildBlobAggregate } from './blobs';
 import { PART_ID_SHIFT } from './guide-schema';
 
 export interface StoredPart extends Part {
@@ -100,10 +101,19 @@ export async function activateParts(
   );
 }
 
-export function readBlocks(database: SqlExecutor, part: Part): Promise<Block[]> {
-  return database.queryRows<Block>(
-    `select key - ${FIRST_KEY} as "index", bytes from block
-     where key >= ${FIRST_KEY} and key < ${FIRST_KEY} + (1 << ${PART_ID_SHIFT})`,
+export async function readBlocks(database: SqlExecutor, part: Part): Promise<Block[]> {
+  const [row] = await database.queryRows<{ directory: string; content: Uint8Array | null }>(
+    `select json_group_array(json_object('index', key - ${FIRST_KEY}, 'length', length(bytes)))
+       as directory, ${buildBlobAggregate('bytes')} as content
+     from block where key >= ${FIRST_KEY} and key < ${FIRST_KEY} + (1 << ${PART_ID_SHIFT})`,
     [part.hash],
   );
+  if (!row?.content) return [];
+  const { content } = row;
+  const directory = JSON.parse(row.directory) as { index: number; length: number }[];
+  let end = 0;
+  return directory.map(({ index, length }) => {
+    end += length;
+    return { index, bytes: content.subarray(end - length, end) };
+  });
 }

@@ -5,6 +5,7 @@ import {
   type ValueMatrix,
 } from '@laneworth/core/sync';
 import type { SqlExecutor } from '../db/device-database';
+import { buildBlobAggregate } from './blobs';
 
 /** A `value_page` row of this many styles just fits one 16 KB page of SQLite. */
 const STYLES_PER_PAGE = 354;
@@ -19,11 +20,11 @@ export interface CurrentValues {
 
 export const JOIN_VALUE_PAGE = `left join value_page on page_index = number / ${STYLES_PER_PAGE}`;
 
-/** An aggregate that joins each style's slice of `column`. A style past its end gets `fillByte`. */
+/** Joins each style's slice of `column` as hexadecimal text. A style past the end gets `fillByte`. */
 function buildSliceAggregate(column: string, byteCount: number, fillByte: string): string {
   const slice = `substr(${column}, number % ${STYLES_PER_PAGE} * ${byteCount} + 1, ${byteCount})`;
   const hex = `coalesce(nullif(hex(${slice}), ''), '${fillByte.repeat(byteCount)}')`;
-  return `unhex(group_concat(${hex}, ''))`;
+  return `group_concat(${hex}, '')`;
 }
 
 /** The bytes of a `ValueMatrix` with one row for each selected style. 0xFF bytes are `NO_VALUE`. */
@@ -38,14 +39,11 @@ export async function readCurrentMatrix(
   database: SqlExecutor,
   rowCount: number,
 ): Promise<ValueMatrix> {
-  const pages = await database.queryRows<{ figures: Uint8Array }>(
-    'select figures from value_page order by page_index',
+  const [row] = await database.queryRows<{ figures: Uint8Array | null }>(
+    `select ${buildBlobAggregate('figures')} as figures from value_page`,
   );
   const matrix = createZeroMatrix(rowCount);
-  const bytes = getBytes(matrix);
-  pages.forEach(({ figures }, index) =>
-    bytes.set(figures, index * STYLES_PER_PAGE * FIGURES_BYTES),
-  );
+  if (row?.figures) getBytes(matrix).set(row.figures);
   return matrix;
 }
 

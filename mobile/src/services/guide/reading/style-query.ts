@@ -1,6 +1,7 @@
 import type { ListingDays, ValueMatrix } from '@laneworth/core/sync';
 import type { SqlValue } from '../../../ports/sqlite';
 import type { SqlExecutor } from '../../db/device-database';
+import { decodeHex } from '../blobs';
 import { PART_ID_SHIFT } from '../guide-schema';
 import { FIGURES_AGGREGATE, JOIN_VALUE_PAGE, LISTING_DAYS_AGGREGATE } from '../value-pages';
 
@@ -19,13 +20,8 @@ export interface StyleSelection<Row> {
 
 interface AggregateRow {
   rows: string | null;
-  figures: Uint8Array | null;
-  listingDays: Uint8Array | null;
-}
-
-/** A blob from the driver may be a view at any offset, which a wider typed array cannot share. */
-function copyToBuffer(bytes: Uint8Array | null | undefined): ArrayBuffer {
-  return new Uint8Array(bytes ?? []).buffer;
+  figures: string | null;
+  listingDays: string | null;
 }
 
 /**
@@ -47,7 +43,7 @@ export async function selectStyles<Row>(
   );
   return {
     rows: JSON.parse(result?.rows ?? '[]') as Row[],
-    matrix: new Int32Array(copyToBuffer(result?.figures)),
-    listingDays: new Uint16Array(copyToBuffer(result?.listingDays)),
+    matrix: new Int32Array(decodeHex(result?.figures ?? '').buffer),
+    listingDays: new Uint16Array(decodeHex(result?.listingDays ?? '').buffer),
   };
 }

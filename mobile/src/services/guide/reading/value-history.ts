@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@laneworth/core/calendar';
 import { readFigures, STYLES_PER_BLOCK, subtractStyleChange } from '@laneworth/core/sync';
+import { decodeHex } from '../blobs';
 import { PART_ID_SHIFT } from '../guide-schema';
 import type { DailyFigures } from '../guide-types';
 import type { ActiveVersion } from './entries';
@@ -7,7 +8,7 @@ import { selectStyles } from './style-query';
 
 /** A day may have several parts, and at most one of them holds the block. */
 const SELECT_DAILY_BLOCKS = `
-  select date, max(bytes) as bytes
+  select date, hex(max(bytes)) as block
   from part left join block on key = (part.id << ${PART_ID_SHIFT}) + ?
   where kind = 'changes' and is_active group by date order by date desc`;
 
@@ -27,14 +28,15 @@ export async function getValueHistory(
   let figures = readFigures(matrix, 0);
   if (!state.hasHistory) return [{ date: values.valueDate, figures }];
 
-  const days = await database.queryRows<{ date: CalendarDate; bytes: Uint8Array | null }>(
+  const days = await database.queryRows<{ date: CalendarDate; block: string }>(
     SELECT_DAILY_BLOCKS,
     [Math.floor(styleNumber / STYLES_PER_BLOCK)],
   );
   const history: DailyFigures[] = [];
-  for (const { date, bytes } of days) {
+  for (const { date, block } of days) {
     history.push({ date, figures });
-    if (bytes && subtractStyleChange(matrix, bytes, styleNumber)) figures = readFigures(matrix, 0);
+    const hasChanged = subtractStyleChange(matrix, decodeHex(block), styleNumber);
+    if (hasChanged) figures = readFigures(matrix, 0);
   }
   history.push({ date: values.firstDate, figures });
   return history.reverse();
