@@ -13,6 +13,8 @@ groups:
     positions:
       - { position: 7, body: { R: Regular Cab, 6 C: King Cab, 7 E F: Crew Cab } }
       - { position: 8, years: 2004-2015, drive: { A D H K: 2WD, B C J: 4WD } }
+      - { position: 8, years: 2016-2019, drive: { 2 6 K: 2WD, 4 5 J: 4WD } }
+      - { position: 8, years: 2020-2024, drive: { F: 2WD, D: 4WD } }
       - { position: 7, years: 2017-2024, model: { E: Titan, F: Titan XD } }
   - { models: [Pathfinder, Xterra, QX4], years: 1987-2020, positions: [{ position: 8, drive: { N S T U X: not 4WD, B M W Y: 4WD } }] }
   - { models: [Armada, QX56, QX80], years: 2004-2020, positions: [{ position: 8, drive: { A D F: 2WD, B C E: 4WD } }] }
