@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { stateCodeSchema } from '../regions';
+import { sessionSchema } from './session';
 
 export const PROFILE_STATUSES = ['pending', 'approved', 'rejected', 'suspended'] as const;
 export type ProfileStatus = (typeof PROFILE_STATUSES)[number];
@@ -53,5 +54,8 @@ export const profileSchema = z.object({
 /** `profile` is null until the user has registered. */
 export const profileResponseSchema = z.object({ profile: profileSchema.nullable() });
 
+export const dealerSessionSchema = sessionSchema.extend(profileResponseSchema.shape);
+
+export type DealerSession = z.infer<typeof dealerSessionSchema>;
 export type Registration = z.infer<typeof registrationSchema>;
 export type Profile = z.infer<typeof profileSchema>;

@@ -34,15 +34,24 @@ export function formatModelName(style: Pick<StyleName, 'year' | 'make' | 'model'
   return `${style.year} ${style.make} ${style.model}`;
 }
 
+/** "XLT SuperCrew" */
+export function formatSeriesAndBody(style: StyleName): string {
+  return style.series === BASE_SERIES ? style.bodyStyle : `${style.series} ${style.bodyStyle}`;
+}
+
+/** "4WD 5.0L V8" */
+export function formatPowertrain(style: StyleName): string {
+  return `${style.drive} ${style.engine}`;
+}
+
 /** "SuperCrew 4WD 5.0L V8" */
 export function formatConfiguration(style: StyleName): string {
-  return `${style.bodyStyle} ${style.drive} ${style.engine}`;
+  return `${style.bodyStyle} ${formatPowertrain(style)}`;
 }
 
 /** "XLT SuperCrew 4WD 5.0L V8" */
 export function formatStyleName(style: StyleName): string {
-  const configuration = formatConfiguration(style);
-  return style.series === BASE_SERIES ? configuration : `${style.series} ${configuration}`;
+  return `${formatSeriesAndBody(style)} ${formatPowertrain(style)}`;
 }
 
 /** "2015 Ford F-150 XLT SuperCrew 4WD 5.0L V8" */

@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import { errorBodySchema } from '@laneworth/core/errors';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import packageJson from '../../package.json';
+import packageJson from '../../package.json' with { type: 'json' };
 import { type Access, DEFAULT_ACCESS } from './access';
 
 const SECURITY_REQUIREMENTS: Record<Access, Record<string, string[]>[]> = {

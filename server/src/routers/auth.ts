@@ -1,8 +1,13 @@
-import { codeRequestSchema, credentialsSchema, sessionSchema } from '@laneworth/core/accounts';
+import {
+  codeRequestSchema,
+  credentialsSchema,
+  dealerSessionSchema,
+} from '@laneworth/core/accounts';
 import { z } from 'zod';
 import { getBearerToken } from '../http/access';
 import type { Router } from '../http/router';
 import { deleteAccount } from '../services/accounts/account-deletion';
+import { findProfile } from '../services/accounts/profiles';
 import { sendSignInCode } from '../services/accounts/sign-in-code';
 
 const noContent = { 204: z.null() };
@@ -30,12 +35,13 @@ export const authRouter: Router = async (app, { context }) => {
       schema: {
         summary: 'Exchange a code for a session token',
         body: credentialsSchema,
-        response: { 200: sessionSchema },
+        response: { 200: dealerSessionSchema },
       },
     },
     async (request) => {
       await signInLimiter.countCodeAttempt(request.body.email, request.ip);
-      return dealerAuthenticator.createSession(request.body);
+      const session = await dealerAuthenticator.createSession(request.body);
+      return { ...session, profile: await findProfile(context.db, session.user.id) };
     },
   );
 

@@ -1,5 +1,5 @@
-import { ApiError, errorBodySchema } from '@laneworth/core/errors';
-import axios, { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
+import { ApiError, errorBodySchema, isAccessRefusal } from '@laneworth/core/errors';
+import axios, { type AxiosError, type AxiosRequestConfig, isAxiosError } from 'axios';
 import type { z } from 'zod';
 import { ConnectionError } from '../../lib/errors';
 
@@ -15,42 +15,41 @@ export interface HttpClient {
 export interface HttpClientOptions {
   baseUrl: string;
   getToken: () => string | null;
+  /** Called when the API answers 401 or 403 to the token that is still current. */
+  onAccessRefusal?: (error: ApiError) => void;
   timeoutMs?: number;
 }
 
-function parseRefusal(data: unknown, isBinary: boolean): ApiError | null {
+function toRequestError({ response, config, message }: AxiosError): ApiError | ConnectionError {
   try {
-    const json: unknown = isBinary
-      ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer))
-      : data;
-    const { code, message } = errorBodySchema.parse(json);
-    return new ApiError(code, message);
+    const json: unknown =
+      config?.responseType === 'arraybuffer'
+        ? JSON.parse(new TextDecoder().decode(response?.data as ArrayBuffer))
+        : response?.data;
+    const body = errorBodySchema.parse(json);
+    return new ApiError(body.code, body.message);
   } catch {
-    return null;
+    // The Axios error is not kept as `cause`, because its config holds the session token.
+    return new ConnectionError(`request to ${config?.url} failed: ${message}`);
   }
 }
 
-function rethrowRequestError(cause: unknown): never {
-  if (!isAxiosError(cause)) throw cause;
-  const refusal = parseRefusal(cause.response?.data, cause.config?.responseType === 'arraybuffer');
-  // The Axios error is not kept as `cause`, because its config holds the session token.
-  throw refusal ?? new ConnectionError(`request to ${cause.config?.url} failed: ${cause.message}`);
-}
-
-export function createHttpClient({
-  baseUrl,
-  getToken,
-  timeoutMs = REQUEST_TIMEOUT_MS,
-}: HttpClientOptions): HttpClient {
-  const client: AxiosInstance = axios.create({ baseURL: baseUrl, timeout: timeoutMs });
+export function createHttpClient(options: HttpClientOptions): HttpClient {
+  const { baseUrl, getToken, onAccessRefusal, timeoutMs = REQUEST_TIMEOUT_MS } = options;
+  const client = axios.create({ baseURL: baseUrl, timeout: timeoutMs });
 
   async function sendRequest<Data>(request: AxiosRequestConfig): Promise<Data> {
     const token = getToken();
     const headers = token
       ? { ...request.headers, Authorization: `Bearer ${token}` }
       : request.headers;
-    const response = await client.request<Data>({ ...request, headers }).catch(rethrowRequestError);
-    return response.data;
+    try {
+      return (await client.request<Data>({ ...request, headers })).data;
+    } catch (cause) {
+      const error = isAxiosError(cause) ? toRequestError(cause) : cause;
+      if (isAccessRefusal(error) && token && token === getToken()) onAccessRefusal?.(error);
+      throw error;
+    }
   }
 
   return {

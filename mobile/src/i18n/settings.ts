@@ -1,0 +1,18 @@
+export const settingsText = {
+  title: 'Settings',
+  caption: 'Your account, defaults and data',
+  account: 'Account',
+  defaults: 'Defaults',
+  defaultState: 'Default state',
+  units: 'Units',
+  miles: 'Miles',
+  dataSync: 'Data sync',
+  lastSync: 'Last sync',
+  valueDate: 'Value date',
+  stylesOnDevice: 'Vehicles on this phone',
+  none: 'None',
+  wifiOnly: 'Wi-Fi only',
+  wifiOnlyHint: 'Wait for Wi-Fi to download values and upload photos',
+  formatLicense: (licenseNumber: string): string => `License ${licenseNumber}`,
+  formatVersion: (version: string): string => `Laneworth ${version}`,
+} as const;

@@ -1,0 +1,115 @@
+import type { Nameplate, NameWithYears } from '@laneworth/core/vehicles';
+import { matchNames, type NameMatch, parseName, tokenizeQuery } from './name-matching';
+
+/** One word of the query, as the names that it matches. */
+export type TokenMatches = ReadonlyMap<string, NameMatch>;
+
+const FIELD_WEIGHTS = { model: 10, make: 10.5, series: 6, configuration: 5 } as const;
+type Field = keyof typeof FIELD_WEIGHTS;
+
+/** Added when the query spells the whole model, so that "f150" ranks F-150 over F-150 Lightning. */
+const FULL_MODEL_BONUS = 4;
+
+interface FieldMatch extends NameMatch {
+  field: Field;
+  score: number;
+  /** The matched series or configurations. */
+  names: readonly NameWithYears[];
+}
+
+export interface NameplateMatch {
+  score: number;
+  isModelMatched: boolean;
+  /** The years that have each matched series and configuration, ascending. */
+  years: readonly number[];
+  /** The words that matched a series or a configuration. */
+  styleQuery: string;
+  styleNames: readonly string[];
+}
+
+function matchField(
+  field: Field,
+  names: readonly NameWithYears[],
+  token: TokenMatches,
+): FieldMatch | null {
+  let best: NameMatch | undefined;
+  for (const entry of names) {
+    const match = token.get(entry[0]);
+    if (match && match.quality > (best?.quality ?? 0)) best = match;
+  }
+  if (!best) return null;
+  const { quality } = best;
+  return {
+    ...best,
+    field,
+    score: FIELD_WEIGHTS[field] * quality,
+    names: names.filter(([name]) => token.get(name)?.quality === quality),
+  };
+}
+
+function matchToken(nameplate: Nameplate, token: TokenMatches): FieldMatch | undefined {
+  return [
+    matchField('make', [[nameplate.make, nameplate.years]], token),
+    matchField('model', [[nameplate.model, nameplate.years]], token),
+    matchField('series', nameplate.series, token),
+    matchField('configuration', nameplate.configurations, token),
+  ]
+    .filter((match) => match !== null)
+    .sort((first, second) => second.score - first.score)[0];
+}
+
+/** For each word, the shortest of its names that the most words match: "ex l" gives EX-L. */
+function pickStyleNames(matches: readonly FieldMatch[], tokens: readonly TokenMatches[]): string[] {
+  const countTokens = (name: string): number => tokens.filter((token) => token.has(name)).length;
+  const pickedNames = matches.flatMap(({ names }) =>
+    names
+      .map(([name]) => name)
+      .sort(
+        (first, second) => countTokens(second) - countTokens(first) || first.length - second.length,
+      )
+      .slice(0, 1),
+  );
+  return [...new Set(pickedNames)];
+}
+
+/** Null unless every token matches the make, the model, a series or a configuration. */
+export function matchNameplate(
+  nameplate: Nameplate,
+  tokens: readonly TokenMatches[],
+): NameplateMatch | null {
+  const matches: FieldMatch[] = [];
+  for (const token of tokens) {
+    const match = matchToken(nameplate, token);
+    if (!match) return null;
+    matches.push(match);
+  }
+
+  const modelText = matches
+    .filter(({ field }) => field === 'model')
+    .map(({ spelling }) => spelling)
+    .join('');
+  const modelCoverage =
+    modelText === ''
+      ? 0
+      : Math.min(1, modelText.length / parseName(nameplate.model).compact.length);
+  const styleMatches = matches.filter(
+    ({ field }) => field === 'series' || field === 'configuration',
+  );
+  return {
+    score: matches.reduce((sum, { score }) => sum + score, FULL_MODEL_BONUS * modelCoverage),
+    isModelMatched: modelText !== '',
+    years: nameplate.years.filter((year) =>
+      styleMatches.every(({ names }) => names.some(([, years]) => years.includes(year))),
+    ),
+    styleQuery: styleMatches.map(({ spelling }) => spelling).join(' '),
+    styleNames: pickStyleNames(styleMatches, tokens),
+  };
+}
+
+/** The years in which `nameplate` has what `styleQuery` names, or all its years if none does. */
+export function listMatchingYears(nameplate: Nameplate, styleQuery: string): readonly number[] {
+  const names = [...nameplate.series, ...nameplate.configurations].map(([name]) => name);
+  const tokens = tokenizeQuery(styleQuery).map((token) => matchNames(names, token));
+  const years = matchNameplate(nameplate, tokens)?.years ?? [];
+  return years.length > 0 ? years : nameplate.years;
+}

@@ -1,0 +1,152 @@
+import { FIRST_MODEL_YEAR, type Nameplate } from '@laneworth/core/vehicles';
+import type { LookupTarget } from '../routes';
+import { matchNameplate, type TokenMatches } from './match-nameplate';
+import { matchNames, tokenizeQuery } from './name-matching';
+import type { SearchIndex } from './search-index';
+
+const MAX_RESULT_COUNT = 8;
+const MAX_TOKEN_COUNT = 12;
+
+const MAKE_RESULT_WEIGHT = 15;
+const YEAR_SCORE = 8;
+const SCORE_PER_RECENT_YEAR = 0.05;
+
+export interface SearchResult {
+  /** Where the drilldown opens. */
+  target: LookupTarget;
+  /** Absent for a whole make or year. */
+  nameplate?: Nameplate;
+  /** Ascending. */
+  years: readonly number[];
+  styleNames: readonly string[];
+  isModelMatched: boolean;
+  /** The year in the query, where this vehicle was not sold in it. */
+  missingYear?: number;
+  score: number;
+}
+
+/** One way to read a query: "audi 90" names a model, and also a year. */
+interface Interpretation {
+  year?: number;
+  tokens: readonly TokenMatches[];
+}
+
+/** Breaks ties in favor of vehicles that are recent and were sold in many styles. */
+function getPopularityScore({
+  years,
+  styleCount,
+}: Pick<Nameplate, 'years' | 'styleCount'>): number {
+  const lastYear = years.at(-1) ?? FIRST_MODEL_YEAR;
+  return Math.log10(styleCount) + (lastYear - FIRST_MODEL_YEAR) * SCORE_PER_RECENT_YEAR;
+}
+
+function removeAt<Item>(items: readonly Item[], removedIndex: number): Item[] {
+  return items.filter((_, index) => index !== removedIndex);
+}
+
+function listInterpretations(index: SearchIndex, words: readonly string[]): Interpretation[] {
+  const tokens = words.map((word) => matchNames(index.names, word));
+  const withYear = words.flatMap((word, wordIndex) => {
+    const year = index.years.find((candidate) =>
+      [String(candidate), String(candidate).slice(2)].includes(word),
+    );
+    return year === undefined ? [] : { year, tokens: removeAt(tokens, wordIndex) };
+  });
+  return [...withYear, { tokens }];
+}
+
+function searchYears(index: SearchIndex, words: readonly string[]): SearchResult[] {
+  const [word] = words;
+  if (word === undefined || words.length > 1 || word.length < 2) return [];
+  const exactYears = index.years.filter((year) =>
+    [String(year), String(year).slice(2)].includes(word),
+  );
+  const years =
+    exactYears.length > 0
+      ? exactYears
+      : index.years.filter((year) => String(year).startsWith(word));
+  return years.reverse().map((year) => ({
+    target: { year },
+    years: [year],
+    styleNames: [],
+    isModelMatched: false,
+    score: MAKE_RESULT_WEIGHT,
+  }));
+}
+
+function searchMakes(index: SearchIndex, { year, tokens }: Interpretation): SearchResult[] {
+  return index.makes.flatMap((item) => {
+    const { make, years } = item;
+    const qualities = tokens.map((token) => token.get(make)?.quality ?? 0);
+    if (qualities.includes(0)) return [];
+    const score = qualities.reduce(
+      (sum, quality) => sum + quality * MAKE_RESULT_WEIGHT,
+      getPopularityScore(item),
+    );
+    return { target: { year, make }, years, styleNames: [], isModelMatched: false, score };
+  });
+}
+
+function searchNameplates(index: SearchIndex, { year, tokens }: Interpretation): SearchResult[] {
+  return index.nameplates.flatMap((nameplate) => {
+    const match = matchNameplate(nameplate, tokens);
+    if (!match) return [];
+    const target = { year, make: nameplate.make, model: nameplate.model, query: match.styleQuery };
+    return { ...match, target, nameplate, score: match.score + getPopularityScore(nameplate) };
+  });
+}
+
+function searchInterpretation(index: SearchIndex, interpretation: Interpretation): SearchResult[] {
+  const { year, tokens } = interpretation;
+  if (tokens.length === 0 || tokens.some((token) => token.size === 0)) return [];
+  const results = [
+    ...searchMakes(index, interpretation),
+    ...searchNameplates(index, interpretation),
+  ];
+  if (year === undefined) return results.filter(({ years }) => years.length > 0);
+  return results
+    .filter(({ years }) => years.includes(year))
+    .map((result) => ({ ...result, score: result.score + YEAR_SCORE }));
+}
+
+/** For a query that nothing matches whole: ignores unknown words, any one word, or the year. */
+function searchLeniently(index: SearchIndex, { year, tokens }: Interpretation): SearchResult[] {
+  const knownTokens = tokens.filter((token) => token.size > 0);
+  const tokenSubsets = [
+    knownTokens,
+    ...knownTokens.map((_, tokenIndex) => removeAt(knownTokens, tokenIndex)),
+  ];
+  const withoutWord = tokenSubsets
+    .flatMap((subset) => searchInterpretation(index, { year, tokens: subset }))
+    .filter(({ isModelMatched }) => isModelMatched);
+  if (withoutWord.length > 0 || year === undefined) return withoutWord;
+  return searchInterpretation(index, { tokens }).map((result) => ({
+    ...result,
+    missingYear: year,
+  }));
+}
+
+function selectBestResults(results: SearchResult[]): SearchResult[] {
+  const bestByPath = new Map<string, SearchResult>();
+  for (const result of results.sort((first, second) => second.score - first.score)) {
+    const { year, make, model } = result.target;
+    const key = [year, make, model].join('/');
+    if (!bestByPath.has(key)) bestByPath.set(key, result);
+    if (bestByPath.size === MAX_RESULT_COUNT) break;
+  }
+  return [...bestByPath.values()];
+}
+
+/** Finds vehicles by text as dealers type it, such as "19 f150 xlt". Best first. */
+export function searchCatalog(index: SearchIndex, query: string): SearchResult[] {
+  const words = tokenizeQuery(query).slice(0, MAX_TOKEN_COUNT);
+  const interpretations = listInterpretations(index, words);
+  const results = [
+    ...searchYears(index, words),
+    ...interpretations.flatMap((item) => searchInterpretation(index, item)),
+  ];
+  if (results.length > 0) return selectBestResults(results);
+  return selectBestResults(
+    interpretations.slice(0, 1).flatMap((item) => searchLeniently(index, item)),
+  );
+}

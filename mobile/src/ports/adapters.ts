@@ -1,0 +1,22 @@
+import type { ComponentType } from 'react';
+import type { CrashReporter } from './crash-reporter';
+import type { CryptoProvider } from './crypto';
+import type { Billing } from './entitlements';
+import type { NetworkMonitor } from './network';
+import type { OpenSqlite } from './sqlite';
+import type { KeyValueStorage } from './storage';
+
+/** Everything that an entry point passes to `AppRoot`. */
+export interface Adapters {
+  apiUrl: string;
+  openSqlite: OpenSqlite;
+  storage: KeyValueStorage;
+  secrets: KeyValueStorage;
+  crypto: CryptoProvider;
+  network: NetworkMonitor;
+  crashReporter: CrashReporter;
+  /** Without it, approval alone gives access. */
+  billing?: Billing;
+  /** Rendered below the sign-in button. */
+  SignInAccessory?: ComponentType;
+}

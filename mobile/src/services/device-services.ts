@@ -1,0 +1,60 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { isExpectedError } from '../lib/errors';
+import type { Adapters } from '../ports/adapters';
+import type { CrashReporter } from '../ports/crash-reporter';
+import type { Connectivity, NetworkMonitor } from '../ports/network';
+import { createHttpAccountsApi } from './api/accounts-api';
+import { createHttpGuideApi } from './api/guide-api';
+import { createHttpClient, type HttpClient } from './api/http-client';
+import type { Guide } from './guide/guide-types';
+import { openGuide } from './guide/open-guide';
+import { openSession, type SessionService } from './session';
+
+/** The services that exist whoever is signed in. */
+export interface DeviceServices {
+  adapters: Adapters;
+  http: HttpClient;
+  session: SessionService;
+  guide: Guide;
+  connectivity: StoreApi<Connectivity>;
+  /** Sends a defect to the crash reporter, and ignores an expected failure. */
+  reportError: (error: unknown) => void;
+}
+
+export function reportUnexpectedError(crashReporter: CrashReporter, error: unknown): void {
+  if (isExpectedError(error)) return;
+  crashReporter.recordError(error instanceof Error ? error : new Error(String(error)));
+}
+
+async function watchConnectivity(network: NetworkMonitor): Promise<StoreApi<Connectivity>> {
+  const initialConnectivity = await network.getConnectivity();
+  const store = createStore(() => initialConnectivity);
+  network.addListener((connectivity) => store.setState(connectivity));
+  return store;
+}
+
+export async function openDeviceServices(adapters: Adapters): Promise<DeviceServices> {
+  const { apiUrl, storage, secrets, crypto } = adapters;
+  const reportError = (error: unknown): void =>
+    reportUnexpectedError(adapters.crashReporter, error);
+
+  const http = createHttpClient({
+    baseUrl: apiUrl,
+    getToken: () => session.getToken(),
+    onAccessRefusal({ code }) {
+      session.signOut(code === 'suspended' ? 'suspended' : 'refused').catch(reportError);
+    },
+  });
+  const session: SessionService = await openSession({
+    api: createHttpAccountsApi(http),
+    storage,
+    secrets,
+  });
+  const guide = await openGuide({
+    connection: await adapters.openSqlite('guide.db'),
+    api: createHttpGuideApi(http),
+    crypto,
+  });
+  const connectivity = await watchConnectivity(adapters.network);
+  return { adapters, http, session, guide, connectivity, reportError };
+}
