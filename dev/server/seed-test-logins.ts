@@ -1,0 +1,18 @@
+import type { ServerContext } from '@laneworth/server/context';
+import { TEST_LOGINS } from '../test-logins';
+
+export async function seedTestLogins({ db, dealerAuthenticator }: ServerContext): Promise<void> {
+  for (const { email, profile } of TEST_LOGINS) {
+    // A first sign-in creates the user.
+    const code = await dealerAuthenticator.createCode(email);
+    const { user, token } = await dealerAuthenticator.createSession({ email, code });
+    await dealerAuthenticator.deleteSession(token);
+
+    await db.deleteFrom('profile').where('authUserId', '=', user.id).execute();
+    if (profile)
+      await db
+        .insertInto('profile')
+        .values({ ...profile, authUserId: user.id })
+        .execute();
+  }
+}
