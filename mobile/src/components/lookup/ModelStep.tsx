@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useModels } from '../../hooks/use-guide';
 import { lookupText } from '../../i18n/lookup';
 import { formatAmountRange } from '../../lib/amounts';
-import { compareNames } from '../../lib/collections';
 import { filterByText } from '../../lib/search/text-filter';
 import type { ModelSummary } from '../../services/guide/guide-types';
 import { Chip, ChipRow } from '../ui/Chip';
@@ -31,9 +30,9 @@ function ModelList({
   const availableClasses = VEHICLE_CLASSES.filter((vehicleClass) =>
     models.some(({ classes }) => classes.includes(vehicleClass)),
   );
-  const visibleModels = filterByText(models, query, ({ model }) => [model])
-    .filter(({ classes }) => classFilter === 'all' || classes.includes(classFilter))
-    .sort((first, second) => compareNames(first.model, second.model));
+  const visibleModels = filterByText(models, query, ({ model }) => [model]).filter(
+    ({ classes }) => classFilter === 'all' || classes.includes(classFilter),
+  );
 
   function clearFilters(): void {
     setQuery('');

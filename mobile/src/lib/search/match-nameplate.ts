@@ -7,8 +7,9 @@ export type TokenMatches = ReadonlyMap<string, NameMatch>;
 const FIELD_WEIGHTS = { model: 10, make: 10.5, series: 6, configuration: 5 } as const;
 type Field = keyof typeof FIELD_WEIGHTS;
 
-/** Added when the query spells the whole model, so that "f150" ranks F-150 over F-150 Lightning. */
-const FULL_MODEL_BONUS = 4;
+/** These reward spelling more of the model, so that "f150" ranks F-150 over F-150 Lightning. */
+const MODEL_COVERAGE_WEIGHT = 4;
+const FULL_MODEL_SCORE = 7;
 
 interface FieldMatch extends NameMatch {
   field: Field;
@@ -59,10 +60,15 @@ function matchToken(nameplate: Nameplate, token: TokenMatches): FieldMatch | und
 }
 
 /** For each word, the shortest of its names that the most words match: "ex l" gives EX-L. */
-function pickStyleNames(matches: readonly FieldMatch[], tokens: readonly TokenMatches[]): string[] {
+function pickStyleNames(
+  matches: readonly FieldMatch[],
+  tokens: readonly TokenMatches[],
+  year?: number,
+): string[] {
   const countTokens = (name: string): number => tokens.filter((token) => token.has(name)).length;
   const pickedNames = matches.flatMap(({ names }) =>
     names
+      .filter(([, years]) => year === undefined || years.includes(year))
       .map(([name]) => name)
       .sort(
         (first, second) => countTokens(second) - countTokens(first) || first.length - second.length,
@@ -76,6 +82,7 @@ function pickStyleNames(matches: readonly FieldMatch[], tokens: readonly TokenMa
 export function matchNameplate(
   nameplate: Nameplate,
   tokens: readonly TokenMatches[],
+  queryYear?: number,
 ): NameplateMatch | null {
   const matches: FieldMatch[] = [];
   for (const token of tokens) {
@@ -92,17 +99,18 @@ export function matchNameplate(
     modelText === ''
       ? 0
       : Math.min(1, modelText.length / parseName(nameplate.model).compact.length);
+  const modelScore = modelCoverage === 1 ? FULL_MODEL_SCORE : MODEL_COVERAGE_WEIGHT * modelCoverage;
   const styleMatches = matches.filter(
     ({ field }) => field === 'series' || field === 'configuration',
   );
   return {
-    score: matches.reduce((sum, { score }) => sum + score, FULL_MODEL_BONUS * modelCoverage),
+    score: matches.reduce((sum, { score }) => sum + score, modelScore),
     isModelMatched: modelText !== '',
     years: nameplate.years.filter((year) =>
       styleMatches.every(({ names }) => names.some(([, years]) => years.includes(year))),
     ),
     styleQuery: styleMatches.map(({ spelling }) => spelling).join(' '),
-    styleNames: pickStyleNames(styleMatches, tokens),
+    styleNames: pickStyleNames(styleMatches, tokens, queryYear),
   };
 }
 

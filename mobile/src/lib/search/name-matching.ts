@@ -44,6 +44,7 @@ export function parseName(name: string): ParsedName {
 export function tokenizeQuery(query: string): string[] {
   return removeAccents(query)
     .toLowerCase()
+    .replace(/\b((?:19|20)\d\d)(?=[a-z])/g, '$1 ')
     .split(/[\s,]+/)
     .map((word) => word.match(/\d\.\d|[a-z\d]/g)?.join('') ?? '')
     .filter((token) => token !== '' && token !== 'and');

@@ -1,14 +1,15 @@
 import { FIRST_MODEL_YEAR, type Nameplate } from '@laneworth/core/vehicles';
 import type { LookupTarget } from '../routes';
 import { matchNameplate, type TokenMatches } from './match-nameplate';
-import { matchNames, tokenizeQuery } from './name-matching';
+import { matchNames, parseName, tokenizeQuery } from './name-matching';
 import type { SearchIndex } from './search-index';
 
 const MAX_RESULT_COUNT = 8;
 const MAX_TOKEN_COUNT = 12;
 
-const MAKE_RESULT_WEIGHT = 15;
-const YEAR_SCORE = 8;
+const MAKE_RESULT_WEIGHT = 14;
+const YEAR_SCORE = 9;
+const MISSING_YEAR_PENALTY = 3;
 const SCORE_PER_RECENT_YEAR = 0.05;
 
 export interface SearchResult {
@@ -78,7 +79,8 @@ function searchMakes(index: SearchIndex, { year, tokens }: Interpretation): Sear
   return index.makes.flatMap((item) => {
     const { make, years } = item;
     const qualities = tokens.map((token) => token.get(make)?.quality ?? 0);
-    if (qualities.includes(0)) return [];
+    const wordCount = parseName(make).boundaries.length - 1;
+    if (qualities.includes(0) || tokens.length > wordCount) return [];
     const score = qualities.reduce(
       (sum, quality) => sum + quality * MAKE_RESULT_WEIGHT,
       getPopularityScore(item),
@@ -89,7 +91,8 @@ function searchMakes(index: SearchIndex, { year, tokens }: Interpretation): Sear
 
 function searchNameplates(index: SearchIndex, { year, tokens }: Interpretation): SearchResult[] {
   return index.nameplates.flatMap((nameplate) => {
-    const match = matchNameplate(nameplate, tokens);
+    if (year !== undefined && !nameplate.years.includes(year)) return [];
+    const match = matchNameplate(nameplate, tokens, year);
     if (!match) return [];
     const target = { year, make: nameplate.make, model: nameplate.model, query: match.styleQuery };
     return { ...match, target, nameplate, score: match.score + getPopularityScore(nameplate) };
@@ -119,11 +122,13 @@ function searchLeniently(index: SearchIndex, { year, tokens }: Interpretation): 
   const withoutWord = tokenSubsets
     .flatMap((subset) => searchInterpretation(index, { year, tokens: subset }))
     .filter(({ isModelMatched }) => isModelMatched);
-  if (withoutWord.length > 0 || year === undefined) return withoutWord;
-  return searchInterpretation(index, { tokens }).map((result) => ({
+  if (year === undefined) return withoutWord;
+  const withoutYear = searchInterpretation(index, { tokens }).map((result) => ({
     ...result,
     missingYear: year,
+    score: result.score - MISSING_YEAR_PENALTY,
   }));
+  return [...withoutWord, ...withoutYear];
 }
 
 function selectBestResults(results: SearchResult[]): SearchResult[] {
