@@ -66,6 +66,10 @@ export function getHeroFigure(page: Page) {
   return getScreen(page).getByTestId('hero-figure');
 }
 
+export function getMileageField(page: Page) {
+  return page.getByRole('textbox', { name: 'Mileage' });
+}
+
 /** Asserts that axe finds nothing serious on the current screen, in light and in dark. */
 export async function expectAccessible(page: Page) {
   for (const colorScheme of ['dark', 'light'] as const) {

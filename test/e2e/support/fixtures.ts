@@ -72,4 +72,9 @@ export const test = base.extend<Fixtures>({
   },
 });
 
+/** Starts every test on Home, signed in as `dealer`. */
+export const signedInTest = test.extend<{ signedInDealer: Fixtures['dealer'] }>({
+  signedInDealer: [({ dealer }, use) => use(dealer), { auto: true }],
+});
+
 export { expect };
