@@ -1,4 +1,4 @@
-import { parseTypedVin } from '@laneworth/core/vin';
+import { normalizeVin, vinSchema } from '@laneworth/core/vin';
 import { parsePastDate } from '../cells/dates';
 import { createNumberParser } from '../cells/numbers';
 import { allowEmpty, createCodeParser, createTextParser } from '../cells/text';
@@ -12,8 +12,8 @@ const MAX_AUCTION_NAME_LENGTH = 120;
 const parseId = createCodeParser(MAX_ID_LENGTH, 'lower');
 
 function parseVin(text: string): string {
-  const { status, vin } = parseTypedVin(text);
-  if (status === 'valid') return vin;
+  const vin = normalizeVin(text);
+  if (vinSchema.safeParse(vin).success) return vin;
   throw new CellError(text, 'is not a VIN: 17 letters and digits, with no I, O or Q.');
 }
 

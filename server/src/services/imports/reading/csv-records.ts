@@ -77,7 +77,6 @@ export function createRecordParser(delimiter: string): (chunk: TextChunk) => Sou
     Papa.parse<string[]>(text, {
       delimiter,
       newline: '\n',
-      fastMode: false,
       step({ data: cells, errors, meta: { cursor } }) {
         if (cursor >= text.length && !chunk.isLast) return;
         records.push({ line, cells, hasQuoteError: errors.length > 0 });

@@ -8,7 +8,7 @@ import { joinFields, listStagedFields, type TableDefinition } from './table-defi
 /** COPY's text format. The cell parsers let no tab or line end through. */
 function formatCopyCell(value: CellValue): string {
   if (value === null) return '\\N';
-  if (typeof value === 'string') return value.replaceAll('\\', '\\\\');
+  if (typeof value === 'string' && value.includes('\\')) return value.replaceAll('\\', '\\\\');
   return Array.isArray(value) ? `{${value.join(',')}}` : String(value);
 }
 
