@@ -38,19 +38,15 @@ models:
   - model: Coupe
     class: car
     generations:
-      - years: 1981-1987
-        body: 2D Coupe
-        drive: FWD
-        engine: [2.1L I5 (1981-1984), 2.2L I5 (1984-1987), 2.3L I5 (1987)]
-        series:
-          - Base (1981-1983)
-          - GT (1984-1987)
-      - years: 1990-1991
-        body: 2D Coupe
-        drive: AWD
-        engine: 2.3L I5
-        series:
-          - 20V
+      - { years: 1981-1983, body: 2D Coupe, drive: FWD, engine: 2.1L I5 }
+  - model: Coupe GT
+    class: car
+    generations:
+      - { years: 1984-1987, body: 2D Coupe, drive: FWD, engine: [2.1L I5 (1984), 2.2L I5, 2.3L I5 (1987)] }
+  - model: Coupe Quattro
+    class: car
+    generations:
+      - { years: 1990-1991, body: 2D Coupe, drive: AWD, engine: 2.3L I5 }
   - model: Quattro
     class: car
     generations:

@@ -203,6 +203,10 @@ models:
         series:
           - Base
           - { name: Alpina (2003), engine: 4.8L V8 }
+  - model: ActiveE
+    class: car
+    generations:
+      - { years: 2011, body: 2D Coupe, drive: RWD, engine: Electric }
   - model: i3
     class: car
     generations:

@@ -523,6 +523,6 @@ models:
           - 1SV (2015-2017)
           - Base
           - Sport Touring (2016-2017)
-          - Convenience Group (2012-2016)
-          - Leather Group
-          - { name: Premium Group (2013-2016), engine: 2.0L I4 Turbo }
+          - Convenience (2012-2016)
+          - Leather
+          - { name: Premium (2013-2016), engine: 2.0L I4 Turbo }

@@ -20,8 +20,8 @@ models:
           - { name: SVM (2007-2008), body: 4D Hatchback }
           - LS
           - { name: LT (2007-2008), body: 4D Sedan }
-          - LT 1LT (2009-2011)
-          - LT 2LT (2009-2011)
+          - LT (2009-2011)
+          - 2LT (2009-2011)
   - model: Beretta
     class: car
     generations:
@@ -302,13 +302,9 @@ models:
         series:
           - { name: LS (2014-2019), engine: [2.5L I4, 3.6L V6 (2016-2019), 3.6L V6 CNG (2015-2017)] }
           - { name: LS Eco (2014), engine: 2.4L I4 Hybrid }
-          - { name: LT 1LT (2014-2016), engine: 2.5L I4 }
+          - { name: LT, engine: [2.5L I4 (2014-2019), 3.6L V6, 3.6L V6 CNG (2015-2017)] }
           - { name: LT Eco (2014), engine: 2.4L I4 Hybrid }
-          - { name: LT 2LT (2014-2016), engine: 3.6L V6 }
-          - LT (2017-2020)
-          - { name: LT 3LT (2015-2017), engine: 3.6L V6 CNG }
-          - { name: LTZ 1LZ (2014-2015), engine: 2.5L I4 }
-          - { name: LTZ 2LZ (2014-2016), engine: 3.6L V6 }
+          - { name: LTZ (2014-2016), engine: [2.5L I4 (2014-2015), 3.6L V6] }
           - { name: Premier (2017-2020), engine: 3.6L V6 }
   - model: Impala Limited
     class: car
@@ -385,9 +381,9 @@ models:
         series:
           - { name: Fleet, engine: [2.4L I4, 3.5L V6 (2008-2010)] }
           - LS
-          - { name: LT 1LT, engine: [2.4L I4, 3.5L V6 (2009-2010), 3.6L V6 (2012)] }
-          - { name: LT 2LT, engine: [2.4L I4, 3.6L V6] }
-          - { name: LT 3LT (2012), engine: 3.6L V6 }
+          - { name: LT, engine: [2.4L I4, 3.5L V6 (2009-2010), 3.6L V6 (2012)] }
+          - { name: 2LT, engine: [2.4L I4, 3.6L V6] }
+          - { name: 3LT (2012), engine: 3.6L V6 }
           - { name: Hybrid (2008-2010), engine: 2.4L I4 Hybrid }
           - { name: LTZ, engine: [2.4L I4, 3.6L V6] }
       - years: 2013-2015
@@ -397,10 +393,10 @@ models:
         series:
           - LS Fleet
           - LS
-          - LT 1LT
+          - LT
           - { name: Eco (2013-2014), engine: 2.4L I4 Hybrid }
-          - LT 2LT
-          - { name: LT 3LT, engine: 2.0L I4 Turbo }
+          - 2LT
+          - { name: 3LT, engine: 2.0L I4 Turbo }
           - { name: LTZ, engine: [2.5L I4, 2.0L I4 Turbo] }
       - years: 2016-2025
         body: 4D Sedan

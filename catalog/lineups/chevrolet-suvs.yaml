@@ -66,8 +66,8 @@ models:
         drive: FWD
         engine: 2.4L I4
         series:
-          - LS 1LS
-          - LS 2LS
+          - LS
+          - 2LS
           - { name: LT, engine: [3.0L V6 (2012), 2.4L I4 (2013-2015)] }
           - { name: LTZ (2012), drive: AWD, engine: 3.0L V6 }
           - LTZ (2013-2015)
@@ -91,8 +91,8 @@ models:
         series:
           - { name: L (2015-2017), drive: FWD, engine: 2.4L I4 }
           - { name: LS, engine: 2.4L I4 }
-          - LT 1LT (2010-2015)
-          - LT 2LT (2010-2015)
+          - LT (2010-2015)
+          - 2LT (2010-2015)
           - LT (2016-2017)
           - LTZ (2010-2016)
           - Premier (2017)
@@ -411,8 +411,8 @@ models:
         engine: 3.6L V6
         series:
           - LS
-          - LT 1LT
-          - LT 2LT
+          - LT
+          - 2LT
           - LTZ (2009-2016)
           - Premier (2017)
       - years: 2018-2023

@@ -59,7 +59,7 @@ models:
           - { name: Limited (2011-2012), drive: [RWD, AWD (2012)] }
           - Limited (2015-2020)
           - Limited Anniversary Edition (2016)
-          - { name: S (2012-2023), drive: [RWD, AWD (2012-2020), AWD (2023)] }
+          - S (2012-2023)
           - { name: S (2012-2023), drive: [RWD, AWD (2012-2014)], engine: 5.7L V8 }
           - S Alloy Edition (2016-2017)
           - { name: S Alloy Edition (2016-2017), drive: RWD, engine: 5.7L V8 }
@@ -238,8 +238,11 @@ models:
       - years: 1985-1989
         body: 4D Hatchback
         drive: FWD
-        engine: [2.2L I4, 2.5L I4 (1986-1989), 2.2L I4 Turbo, 2.5L I4 Turbo (1989)]
-        series: [Highline, Premium]
+        engine: [2.2L I4, 2.5L I4 (1986-1989), 2.2L I4 Turbo (1985-1988), 2.5L I4 Turbo (1989)]
+        series:
+          - Highline
+          - { name: Premium, engine: [2.2L I4 (1985-1987), 2.5L I4 (1986-1989), 2.2L I4 Turbo (1985-1988), 2.5L I4 Turbo (1989)] }
+          - { name: Turbo (1989), engine: 2.2L I4 Turbo }
   - model: LHS
     class: car
     generations:

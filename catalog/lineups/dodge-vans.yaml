@@ -217,13 +217,13 @@ models:
     class: truck
     generations:
       - years: 2003-2009
-        body: [Cargo Van, Cargo Van High Roof, Extended Cargo Van High Roof (2007-2009), Passenger Van, Passenger Van High Roof]
+        body: [Cargo Van Low Roof, Cargo Van High Roof, Extended Cargo Van High Roof (2007-2009), Passenger Van Low Roof, Passenger Van High Roof]
         drive: RWD
         engine: [2.7L I5 Turbo Diesel (2003-2006), 3.5L V6 (2007-2008), 3.0L V6 Turbo Diesel (2007-2009)]
   - model: Sprinter 3500
     class: truck
     generations:
       - years: 2003-2009
-        body: [Cargo Van, Cargo Van High Roof, Extended Cargo Van High Roof (2007-2009)]
+        body: [Cargo Van Low Roof, Cargo Van High Roof, Extended Cargo Van High Roof (2007-2009)]
         drive: RWD
         engine: [2.7L I5 Turbo Diesel (2003-2006), 3.0L V6 Turbo Diesel (2007-2009)]

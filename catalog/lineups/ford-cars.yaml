@@ -499,6 +499,10 @@ models:
           - { name: LX (1986-1994), body: [2D Sedan (1986-1987), 4D Sedan] }
           # All Wheel Drive was a series of its own, with no other trim name.
           - { name: All Wheel Drive (1987-1991), body: [2D Sedan (1987), 4D Sedan], drive: AWD }
+  - model: Th!nk City
+    class: car
+    generations:
+      - { years: 2001-2002, body: 2D Hatchback, drive: FWD, engine: Electric }
   - model: Thunderbird
     class: car
     generations:

@@ -267,7 +267,7 @@ models:
         engine: 4.0L V6
         series:
           - { name: XL (1995-2000), body: [2D SUV (1995-1997), 4D SUV] }
-          - { name: Sport, body: 2D SUV }
+          - { name: Sport (1995-2002), body: 2D SUV }
           - { name: Sport XLS (2003), body: 2D SUV }
           - { name: Sport XLT (2003), body: 2D SUV }
           - XLS (1999-2001)

@@ -81,6 +81,8 @@ models:
           - { name: XL, body: SuperCab, drive: 2WD, engine: 4.2L V6 }
           - XL
           - { name: XL (2000-2003), body: Regular Cab, drive: 2WD, engine: 5.4L V8 CNG }
+          - { name: STX (2003), drive: 2WD, engine: 4.2L V6 }
+          - { name: STX (2003), engine: 4.6L V8 }
           - { name: XLT, body: Regular Cab, engine: 4.2L V6 }
           - { name: XLT, body: SuperCab, drive: 2WD, engine: 4.2L V6 }
           - { name: XLT, body: [Regular Cab, SuperCab, SuperCrew (2001-2003)] }
@@ -176,7 +178,7 @@ models:
           - { name: XLT, body: [Regular Cab, SuperCab, SuperCrew], engine: [3.3L V6, 2.7L V6 Turbo, 5.0L V8, 3.5L V6 Turbo] }
           - { name: XLT, engine: 3.5L V6 Turbo Hybrid }
           - { name: XLT (2021), body: [SuperCab, SuperCrew], drive: 4WD, engine: 3.0L V6 Turbo Diesel }
-          - { name: Lariat, body: [SuperCab, SuperCrew], engine: [2.7L V6 Turbo, 5.0L V8, 3.5L V6 Turbo] }
+          - { name: Lariat, body: [SuperCab (2021-2022), SuperCrew], engine: [2.7L V6 Turbo, 5.0L V8, 3.5L V6 Turbo] }
           - { name: Lariat, engine: 3.5L V6 Turbo Hybrid }
           - { name: Lariat (2021), body: [SuperCab, SuperCrew], drive: 4WD, engine: 3.0L V6 Turbo Diesel }
           - { name: Tremor, drive: 4WD, engine: [5.0L V8 (2023), 3.5L V6 Turbo] }
@@ -320,7 +322,7 @@ models:
           - { name: Lariat, body: [SuperCab (2023-2025), Crew Cab], engine: [6.8L V8 (2024-2027), 7.3L V8, 6.7L V8 Turbo Diesel, 6.7L V8 HO Turbo Diesel] }
           - King Ranch
           - Platinum
-          - { name: Limited (2023-2024), engine: [6.7L V8 Turbo Diesel, 6.7L V8 HO Turbo Diesel] }
+          - { name: Limited (2023-2024), engine: 6.7L V8 HO Turbo Diesel }
   - model: F-350
     class: truck
     generations:
@@ -409,7 +411,7 @@ models:
           - { name: Lariat, body: [SuperCab (2023-2025), Crew Cab, SuperCab Dually (2023-2025), Crew Cab Dually], drive: 4WD }
           - { name: King Ranch, body: [Crew Cab, Crew Cab Dually], drive: 4WD }
           - { name: Platinum, body: [Crew Cab, Crew Cab Dually], drive: 4WD }
-          - { name: Limited (2023-2024), body: [Crew Cab, Crew Cab Dually], drive: 4WD, engine: [6.7L V8 Turbo Diesel, 6.7L V8 HO Turbo Diesel] }
+          - { name: Limited (2023-2024), body: [Crew Cab, Crew Cab Dually], drive: 4WD, engine: 6.7L V8 HO Turbo Diesel }
   - model: F-450 Super Duty
     class: truck
     generations:
@@ -434,7 +436,7 @@ models:
           - Lariat
           - King Ranch
           - { name: Platinum, drive: 4WD }
-          - { name: Limited (2018-2024), drive: 4WD }
+          - { name: Limited (2018-2024), drive: 4WD, engine: [6.7L V8 Turbo Diesel (2018-2022), 6.7L V8 HO Turbo Diesel (2023-2024)] }
   - model: Maverick
     class: truck
     generations:
@@ -506,11 +508,11 @@ models:
         drive: [2WD, 4WD]
         engine: [3.0L V6, 4.0L V6]
         series:
-          - { name: XL, body: Regular Cab, engine: 2.3L I4 }
+          - { name: XL, body: Regular Cab, drive: [2WD, 4WD (1993-1996)], engine: 2.3L I4 }
           - { name: XL, body: SuperCab, drive: 2WD, engine: 2.3L I4 }
           - XL
           - { name: XL Sport (1993-1995), body: Regular Cab, engine: [2.3L I4, 3.0L V6, 4.0L V6] }
-          - { name: XLT, body: Regular Cab, engine: 2.3L I4 }
+          - { name: XLT, body: Regular Cab, drive: [2WD, 4WD (1993-1996)], engine: 2.3L I4 }
           - { name: XLT, body: SuperCab, drive: 2WD, engine: 2.3L I4 }
           - XLT
           - { name: STX, drive: [2WD (1993-1994), 4WD] }

@@ -38,11 +38,11 @@ models:
           - SLE (1999-2005)
           - { name: SLE (2004-2005), body: Crew Cab, engine: 5.3L V8 }
           - { name: SLE (2004-2005), body: Extended Cab, drive: [2WD, 4WD (2005)], engine: 6.0L V8 }
-          - SLE1 (2006)
-          - { name: SLE1 (2006), body: Crew Cab, engine: 5.3L V8 }
-          - { name: SLE1 (2006), body: [Extended Cab, Crew Cab], engine: 6.0L V8 }
-          - { name: SLE2 (2006), body: [Extended Cab, Crew Cab], engine: 5.3L V8 }
-          - { name: SLE2 (2006), body: [Extended Cab, Crew Cab], engine: 6.0L V8 }
+          - SLE-1 (2006)
+          - { name: SLE-1 (2006), body: Crew Cab, engine: 5.3L V8 }
+          - { name: SLE-1 (2006), body: [Extended Cab, Crew Cab], engine: 6.0L V8 }
+          - { name: SLE-2 (2006), body: [Extended Cab, Crew Cab], engine: 5.3L V8 }
+          - { name: SLE-2 (2006), body: [Extended Cab, Crew Cab], engine: 6.0L V8 }
           - { name: SLE Z71 (1999-2005), drive: 4WD }
           - { name: SLE Z71 (2004-2005), body: Crew Cab, drive: 4WD, engine: 5.3L V8 }
           - { name: SLT, body: [Extended Cab, Crew Cab (2004-2006)], engine: 5.3L V8 }
@@ -61,12 +61,12 @@ models:
           - { name: Work Truck, body: Extended Cab, drive: 2WD, engine: 4.3L V6 }
           - { name: Work Truck, body: Crew Cab, engine: [4.8L V8, 5.3L V8 (2007-2009)] }
           - { name: SL (2008-2013), body: [Extended Cab (2010-2013), Crew Cab], engine: 4.8L V8 }
-          - SLE1 (2007-2008)
-          - { name: SLE1 (2007-2008), body: [Extended Cab, Crew Cab], engine: 6.0L V8 }
+          - SLE-1 (2007-2008)
+          - { name: SLE-1 (2007-2008), body: [Extended Cab, Crew Cab], engine: 6.0L V8 }
           - SLE (2009-2013)
           - { name: SLE (2009), body: [Extended Cab, Crew Cab], engine: 6.0L V8 }
           - { name: SLE (2009-2013), body: [Extended Cab (2010-2013), Crew Cab], engine: 6.2L V8 }
-          - { name: SLE2 (2007-2008), body: [Extended Cab, Crew Cab], engine: [5.3L V8, 6.0L V8] }
+          - { name: SLE-2 (2007-2008), body: [Extended Cab, Crew Cab], engine: [5.3L V8, 6.0L V8] }
           - { name: XFE (2009-2013), body: Crew Cab, drive: 2WD, engine: 5.3L V8 }
           - { name: SLT, body: [Extended Cab, Crew Cab], engine: [5.3L V8, 6.0L V8 (2007-2009)] }
           - { name: SLT (2009-2013), body: [Extended Cab (2010-2013), Crew Cab], engine: 6.2L V8 }
@@ -122,10 +122,10 @@ models:
           - { name: SL, body: Regular Cab, engine: 4.3L V6 }
           - { name: SL, body: Extended Cab, drive: 2WD, engine: 4.3L V6 }
           - { name: SL, body: [Regular Cab, Extended Cab, Crew Cab] }
-          - SLE1
-          - { name: SLE1, body: Crew Cab, engine: 5.3L V8 }
-          - { name: SLE1, body: [Extended Cab, Crew Cab], engine: 6.0L V8 }
-          - { name: SLE2, body: [Extended Cab, Crew Cab], engine: [5.3L V8, 6.0L V8] }
+          - SLE-1
+          - { name: SLE-1, body: Crew Cab, engine: 5.3L V8 }
+          - { name: SLE-1, body: [Extended Cab, Crew Cab], engine: 6.0L V8 }
+          - { name: SLE-2, body: [Extended Cab, Crew Cab], engine: [5.3L V8, 6.0L V8] }
           - { name: SLT, body: [Extended Cab, Crew Cab], engine: [5.3L V8, 6.0L V8] }
           - { name: Hybrid, body: Extended Cab, engine: 5.3L V8 Hybrid }
           - { name: Denali, body: Crew Cab, drive: AWD, engine: 6.0L V8 }
@@ -168,8 +168,8 @@ models:
         engine: 6.0L V8
         series:
           - SLE (2005)
-          - SLE1 (2006)
-          - SLE2 (2006)
+          - SLE-1 (2006)
+          - SLE-2 (2006)
           - SLT
   - model: Sierra 1500HD Classic
     class: truck
@@ -179,8 +179,8 @@ models:
         drive: [2WD, 4WD]
         engine: 6.0L V8
         series:
-          - SLE1
-          - SLE2
+          - SLE-1
+          - SLE-2
           - SLT
   - model: Sierra 2500
     class: truck
@@ -244,8 +244,8 @@ models:
           - SL (2001-2002)
           - SL (2006)
           - SLE (2001-2005)
-          - SLE1 (2006)
-          - { name: SLE2 (2006), body: [Extended Cab, Crew Cab] }
+          - SLE-1 (2006)
+          - { name: SLE-2 (2006), body: [Extended Cab, Crew Cab] }
           - { name: SLT, body: [Extended Cab, Crew Cab] }
       - years: 2007-2014
         body: [Regular Cab, Extended Cab (2007-2013), Crew Cab]
@@ -253,9 +253,9 @@ models:
         engine: [6.0L V8, 6.6L V8 Turbo Diesel]
         series:
           - Work Truck
-          - SLE1 (2007-2008)
+          - SLE-1 (2007-2008)
           - SLE (2009-2014)
-          - { name: SLE2 (2007-2008), body: [Extended Cab, Crew Cab] }
+          - { name: SLE-2 (2007-2008), body: [Extended Cab, Crew Cab] }
           - { name: SLT, body: [Extended Cab (2007-2013), Crew Cab] }
           - { name: Denali (2011-2014), body: Crew Cab }
       - years: 2015-2019
@@ -300,8 +300,8 @@ models:
         series:
           - Work Truck
           - SL
-          - SLE1
-          - { name: SLE2, body: [Extended Cab, Crew Cab] }
+          - SLE-1
+          - { name: SLE-2, body: [Extended Cab, Crew Cab] }
           - { name: SLT, body: [Extended Cab, Crew Cab] }
   - model: Sierra 3500
     class: truck
@@ -330,10 +330,10 @@ models:
           - { name: SL (2006), body: [Regular Cab, Regular Cab Dually, Extended Cab, Crew Cab], drive: 4WD }
           - SLE (2001-2005)
           - { name: SLE (2001-2005), body: [Regular Cab (2004-2005), Regular Cab Dually, Extended Cab (2004-2005), Crew Cab (2004-2005)], drive: 4WD }
-          - SLE1 (2006)
-          - { name: SLE1 (2006), body: [Regular Cab, Regular Cab Dually, Extended Cab, Crew Cab], drive: 4WD }
-          - SLE2 (2006)
-          - { name: SLE2 (2006), body: [Extended Cab, Crew Cab], drive: 4WD }
+          - SLE-1 (2006)
+          - { name: SLE-1 (2006), body: [Regular Cab, Regular Cab Dually, Extended Cab, Crew Cab], drive: 4WD }
+          - SLE-2 (2006)
+          - { name: SLE-2 (2006), body: [Extended Cab, Crew Cab], drive: 4WD }
           - SLT
           - { name: SLT (2004-2006), body: [Extended Cab, Crew Cab], drive: 4WD }
   - model: Sierra 3500 Classic
@@ -356,10 +356,10 @@ models:
           - { name: Work Truck, body: [Regular Cab, Regular Cab Dually, Extended Cab, Crew Cab], drive: 4WD }
           - SL
           - { name: SL, body: [Regular Cab, Regular Cab Dually, Extended Cab, Crew Cab], drive: 4WD }
-          - SLE1
-          - { name: SLE1, body: [Regular Cab, Regular Cab Dually, Extended Cab, Crew Cab], drive: 4WD }
-          - SLE2
-          - { name: SLE2, body: [Extended Cab, Crew Cab], drive: 4WD }
+          - SLE-1
+          - { name: SLE-1, body: [Regular Cab, Regular Cab Dually, Extended Cab, Crew Cab], drive: 4WD }
+          - SLE-2
+          - { name: SLE-2, body: [Extended Cab, Crew Cab], drive: 4WD }
           - SLT
           - { name: SLT, body: [Extended Cab, Crew Cab], drive: 4WD }
   - model: Sierra 3500HD
@@ -373,13 +373,13 @@ models:
           - Work Truck
           - { name: Work Truck, body: Regular Cab }
           - { name: Work Truck, body: Regular Cab Dually, drive: [2WD (2011-2014), 4WD] }
-          - SLE1 (2007-2008)
-          - { name: SLE1 (2007-2008), body: Regular Cab }
-          - { name: SLE1 (2007-2008), body: Regular Cab Dually, drive: 4WD }
+          - SLE-1 (2007-2008)
+          - { name: SLE-1 (2007-2008), body: Regular Cab }
+          - { name: SLE-1 (2007-2008), body: Regular Cab Dually, drive: 4WD }
           - SLE (2009-2014)
           - { name: SLE (2009-2014), body: Regular Cab }
           - { name: SLE (2009-2014), body: Regular Cab Dually, drive: [2WD (2011-2014), 4WD] }
-          - SLE2 (2007-2008)
+          - SLE-2 (2007-2008)
           - SLT
           - { name: Denali (2011-2014), body: [Crew Cab, Crew Cab Dually] }
       - years: 2015-2019

@@ -352,6 +352,14 @@ models:
         drive: [FWD, AWD]
         engine: 2.4L I4
         series: [DX (2003-2004), LX (2004-2011), EX, EX-P (2006), { name: SC (2007-2010), drive: FWD }]
+  - model: EV Plus
+    class: car
+    generations:
+      - { years: 1997-1999, body: 2D Hatchback, drive: FWD, engine: Electric }
+  - model: FCX Clarity
+    class: car
+    generations:
+      - { years: 2008-2014, body: 4D Sedan, drive: FWD, engine: Electric Fuel Cell }
   - model: Fit
     class: car
     generations:

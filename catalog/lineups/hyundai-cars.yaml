@@ -242,7 +242,7 @@ models:
         series:
           - { name: GLS, engine: 2.4L I4 }
           - SE
-          - { name: Base, engine: 2.4L I4 Hybrid }
+          - { name: Hybrid, engine: 2.4L I4 Hybrid }
           - { name: Limited, engine: [2.4L I4, 2.0L I4 Turbo, 2.4L I4 Hybrid (2013-2014)] }
       - years: 2015-2019
         body: 4D Sedan
@@ -253,7 +253,8 @@ models:
           - { name: Eco, engine: 1.6L I4 Turbo }
           - SEL (2018-2019)
           - Sport
-          - { name: Base, engine: [2.4L I4 Hybrid (2015), 2.0L I4 Plug-in Hybrid (2016-2019)] }
+          - { name: Hybrid (2015), engine: 2.4L I4 Hybrid }
+          - { name: Plug-in Hybrid (2016-2019), engine: 2.0L I4 Plug-in Hybrid }
           - { name: Limited, engine: [2.4L I4, 2.4L I4 Hybrid (2015), 2.0L I4 Hybrid (2016-2019), 2.0L I4 Plug-in Hybrid (2016-2019)] }
           - { name: Sport 2.0T (2015-2016), engine: 2.0L I4 Turbo }
           - { name: Sport 2.0T (2018), engine: 2.0L I4 Turbo }

@@ -236,12 +236,14 @@ models:
         engine: [4.0L I6, 4.7L V8]
         series:
           - Sport (2002)
-          - Laredo
+          - { name: Laredo, engine: 4.0L I6 }
+          - { name: Laredo, drive: [RWD (2000-2004), 4WD], engine: 4.7L V8 }
           - Columbia Edition (2004)
           - Freedom Edition (2004)
           - Special Edition (2002)
           - Special Edition (2004)
-          - { name: Limited, engine: [4.0L I6, 4.7L V8, 4.7L V8 HO (2002-2004)] }
+          - { name: Limited, engine: [4.0L I6, 4.7L V8 HO (2002-2004)] }
+          - { name: Limited, drive: [RWD (2000-2004), 4WD], engine: 4.7L V8 }
           - { name: 60th Anniversary (2001), drive: 4WD }
           - { name: Overland (2002-2004), drive: [RWD (2004), 4WD], engine: 4.7L V8 HO }
       - years: 2005-2010

@@ -159,8 +159,8 @@ models:
         drive: FWD
         series:
           - { name: LX, engine: [2.4L I4, 2.4L I4 Hybrid (2013-2014)] }
-          - { name: Base (2011-2012), engine: 2.4L I4 Hybrid }
-          - { name: Base (2015), engine: 2.4L I4 Hybrid }
+          - { name: Hybrid (2011-2012), engine: 2.4L I4 Hybrid }
+          - { name: Hybrid (2015), engine: 2.4L I4 Hybrid }
           - { name: EX, engine: [2.4L I4, 2.0L I4 Turbo (2011-2012), 2.4L I4 Hybrid (2013-2015)] }
           - { name: SX, engine: [2.4L I4 (2014-2015), 2.0L I4 Turbo] }
           - { name: SX Limited (2013-2015), engine: 2.0L I4 Turbo }
@@ -172,7 +172,7 @@ models:
           - { name: LX, engine: [2.4L I4, 1.6L I4 Turbo (2016-2018)] }
           - S (2018-2020)
           - Special Edition (2020)
-          - { name: Base (2016), engine: 2.4L I4 Hybrid }
+          - { name: Hybrid (2016), engine: 2.4L I4 Hybrid }
           - { name: Premium (2017-2018), engine: 2.0L I4 Hybrid }
           - { name: EX, engine: [2.4L I4 (2016-2018), 1.6L I4 Turbo (2019-2020), 2.4L I4 Hybrid (2016), 2.0L I4 Hybrid (2017-2020), 2.0L I4 Plug-in Hybrid (2017-2020)] }
           - { name: EX Premium (2020), engine: 1.6L I4 Turbo }

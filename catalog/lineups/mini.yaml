@@ -107,3 +107,7 @@ models:
           - { name: Cooper, engine: 1.6L I4 }
           - { name: Cooper S, drive: [FWD, AWD] }
           - { name: John Cooper Works, drive: AWD }
+  - model: E
+    class: car
+    generations:
+      - { years: 2008, body: 2D Hatchback, drive: FWD, engine: Electric }

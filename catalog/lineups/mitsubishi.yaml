@@ -158,8 +158,8 @@ models:
   - model: i-MiEV
     class: car
     generations:
-      - { years: 2012-2014, body: 4D Hatchback, drive: RWD, engine: Electric, series: [ES, SE (2012-2013)] }
-      - { years: 2016-2017, body: 4D Hatchback, drive: RWD, engine: Electric, series: [ES] }
+      # There was no 2013 or 2015 model year in the US.
+      - { years: 2012-2017, body: 4D Hatchback, drive: RWD, engine: Electric, series: [ES (2012), ES (2014), ES (2016-2017), SE (2012)] }
   - model: Lancer
     class: car
     generations:

@@ -141,6 +141,10 @@ models:
           - 2.5 Platinum (2019-2022)
           - { name: 2.0 Platinum (2019-2020), drive: FWD, engine: 2.0L I4 Turbo }
           - { name: 2.0 Edition One (2019), drive: FWD, engine: 2.0L I4 Turbo }
+  - model: Altra EV
+    class: car
+    generations:
+      - { years: 1998-2002, body: 4D Wagon, drive: FWD, engine: Electric }
   - model: Cube
     class: car
     generations:
@@ -164,6 +168,10 @@ models:
           - T-spec (2021)
           - NISMO (2015-2021)
       - { years: 2023-2024, body: 2D Coupe, drive: AWD, engine: 3.8L V6 Turbo, series: [Premium, Skyline Edition (2024), T-spec (2024), NISMO] }
+  - model: Hypermini
+    class: car
+    generations:
+      - { years: 2001, body: 2D Hatchback, drive: RWD, engine: Electric }
   - model: Leaf
     class: car
     generations:

@@ -72,17 +72,17 @@ models:
     class: truck
     generations:
       - years: 2012-2021
-        body: [Cargo Van, Cargo Van High Roof]
+        body: [Cargo Van Low Roof, Cargo Van High Roof]
         drive: RWD
         series:
           - { name: S, engine: [4.0L V6, 5.6L V8 (2012-2016)] }
           - { name: SV, engine: [4.0L V6, 5.6L V8 (2012-2019)] }
-          - { name: SL (2015-2021), body: Cargo Van, engine: 5.6L V8 }
+          - { name: SL (2015-2021), body: Cargo Van Low Roof, engine: 5.6L V8 }
   - model: NV3500 HD
     class: truck
     generations:
       - years: 2012-2021
-        body: [Cargo Van, Cargo Van High Roof]
+        body: [Cargo Van Low Roof, Cargo Van High Roof]
         drive: RWD
         engine: 5.6L V8
         series:

@@ -61,6 +61,7 @@ models:
         engine: 3.8L H6
         series:
           - { name: Carrera, engine: 3.6L H6 }
+          - { name: Targa (2005), body: 2D Targa, engine: 3.6L H6 }
           - { name: Carrera 4 (2006-2011), drive: AWD, engine: 3.6L H6 }
           - Carrera S
           - { name: Targa 4 (2007-2011), body: 2D Targa, drive: AWD, engine: 3.6L H6 }

@@ -29,7 +29,7 @@ models:
         series:
           - Tradesman
           - { name: Tradesman (2013), engine: 4.7L V8 }
-          - { name: SSV, body: Crew Cab, drive: 4WD, engine: 5.7L V8 }
+          - { name: Special Service, body: Crew Cab, drive: 4WD, engine: 5.7L V8 }
           - { name: Express, engine: [3.6L V6 (2015-2018), 5.7L V8] }
           - { name: HFE (2013-2016), body: Regular Cab, drive: 2WD, engine: 3.6L V6 }
           - { name: HFE (2015-2018), body: Quad Cab, drive: 2WD, engine: 3.0L V6 Turbo Diesel }
@@ -52,7 +52,7 @@ models:
       - years: 2019-2024
         body: [Quad Cab, Crew Cab]
         drive: [2WD, 4WD]
-        engine: [3.6L V6, 5.7L V8, 3.0L V6 Turbo Diesel (2020-2023)]
+        engine: [3.6L V6, 5.7L V8, 3.0L V6 Turbo Diesel (2020-2022)]
         series:
           - Tradesman
           - { name: HFE, body: Quad Cab, drive: 2WD, engine: [3.6L V6, 3.0L V6 Turbo Diesel (2021-2022)] }
@@ -62,9 +62,16 @@ models:
           - { name: Rebel, body: [Quad Cab (2019-2022), Crew Cab], drive: 4WD }
           - { name: Rebel (2019-2022), body: Crew Cab, drive: 2WD }
           - { name: Laramie Longhorn (2019-2020), body: Crew Cab }
-          - { name: Limited Longhorn (2021-2024), body: Crew Cab, engine: [3.6L V6 (2021-2022), 5.7L V8, 3.0L V6 Turbo Diesel (2021-2023)] }
-          - { name: Limited, body: Crew Cab, engine: [3.6L V6 (2019-2022), 5.7L V8, 3.0L V6 Turbo Diesel (2020-2023)] }
+          - { name: Limited Longhorn (2021-2024), body: Crew Cab, engine: [3.6L V6 (2021-2022), 5.7L V8, 3.0L V6 Turbo Diesel (2021-2022)] }
+          - { name: Limited, body: Crew Cab, engine: [3.6L V6 (2019-2022), 5.7L V8, 3.0L V6 Turbo Diesel (2020-2022)] }
           - { name: TRX (2021-2024), body: Crew Cab, drive: 4WD, engine: 6.2L V8 Supercharged }
+          # The 2023 diesel came only as a 4WD Crew Cab.
+          - { name: Tradesman (2023), body: Crew Cab, drive: 4WD, engine: 3.0L V6 Turbo Diesel }
+          - { name: Big Horn (2023), body: Crew Cab, drive: 4WD, engine: 3.0L V6 Turbo Diesel }
+          - { name: Lone Star (2023), body: Crew Cab, drive: 4WD, engine: 3.0L V6 Turbo Diesel }
+          - { name: Laramie (2023), body: Crew Cab, drive: 4WD, engine: 3.0L V6 Turbo Diesel }
+          - { name: Limited Longhorn (2023), body: Crew Cab, drive: 4WD, engine: 3.0L V6 Turbo Diesel }
+          - { name: Limited (2023), body: Crew Cab, drive: 4WD, engine: 3.0L V6 Turbo Diesel }
       - years: 2025-2027
         body: Crew Cab
         drive: [2WD, 4WD]
@@ -98,7 +105,7 @@ models:
         series:
           - { name: Tradesman, body: [Regular Cab (2019-2023), Quad Cab, Crew Cab] }
           - { name: Tradesman (2019), engine: 3.0L V6 Turbo Diesel }
-          - { name: SSV, body: Crew Cab, drive: 4WD, engine: 5.7L V8 }
+          - { name: Special Service, body: Crew Cab, drive: 4WD, engine: 5.7L V8 }
           - { name: Express, body: [Regular Cab (2019-2022), Quad Cab, Crew Cab] }
           - { name: SLT, body: [Regular Cab (2019-2021), Quad Cab, Crew Cab] }
           - Warlock

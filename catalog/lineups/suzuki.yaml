@@ -113,7 +113,7 @@ models:
           - { name: JL (1991), body: 2D Convertible SUV }
           - { name: JX, body: [2D Convertible SUV, 2D SUV (1989-1990), 4D SUV (1991-1998)] }
           - { name: JLX (1989-1995), body: [2D Convertible SUV (1989-1990), 4D SUV (1991-1995)] }
-          - { name: Sport JS (1996-1998), drive: 2WD, engine: 1.8L I4 }
+          - { name: Sport JS (1997-1998), drive: 2WD, engine: 1.8L I4 }
           - { name: Sport JX (1996-1998), engine: 1.8L I4 }
           - { name: Sport JLX (1996-1998), engine: 1.8L I4 }
   # Sold in Hawaii before Suzuki opened mainland dealers.

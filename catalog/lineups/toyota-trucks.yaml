@@ -68,6 +68,7 @@ models:
   - model: Tacoma
     class: truck
     generations:
+      # SR5, TRD Sport and TRD Off-Road were option packages from 1998 to 2015, but dealers name the truck by them.
       - years: 1995-2004
         body: Xtracab
         drive: 2WD
@@ -80,9 +81,13 @@ models:
           - { name: PreRunner (1998-2004), body: [Regular Cab (1999-2004), Xtracab, Double Cab (2001-2004)], engine: 2.7L I4 }
           - { name: PreRunner (1998-2004), body: [Xtracab, Double Cab (2001-2004)] }
           - S-Runner (2001-2004)
-          - { name: SR5 (1995-1997), drive: 4WD }
-          - { name: Limited (1998-2000), drive: 4WD }
-      # SR5, TRD Sport and TRD Off-Road were option packages from 1998 to 2015.
+          - { name: SR5 (1998-2004), engine: 2.4L I4 }
+          - { name: SR5 (1998-2004), drive: 4WD, engine: 2.7L I4 }
+          - { name: SR5, body: [Xtracab, Double Cab (2001-2004)], drive: 4WD }
+          - { name: PreRunner SR5 (1998-2004), body: [Xtracab, Double Cab (2001-2004)], engine: [2.7L I4, 3.4L V6] }
+          - { name: PreRunner TRD Off-Road (1998-2004), body: [Xtracab, Double Cab (2001-2004)] }
+          - { name: TRD Off-Road (1998-2004), body: [Xtracab, Double Cab (2001-2004)], drive: 4WD }
+          - { name: Limited (1998-2004), body: [Xtracab, Double Cab (2001-2004)], drive: 4WD }
       - years: 2005-2015
         body: [Access Cab, Double Cab]
         drive: 2WD
@@ -93,7 +98,18 @@ models:
           - { name: Base, drive: 4WD }
           - { name: PreRunner, body: [Regular Cab (2005-2010), Access Cab, Double Cab (2011-2015)], engine: 2.7L I4 }
           - PreRunner
+          - { name: SR5, body: Access Cab, drive: [2WD, 4WD], engine: 2.7L I4 }
+          - { name: SR5 (2011-2015), body: Double Cab, engine: 2.7L I4 }
+          - { name: SR5, drive: 4WD }
+          - { name: PreRunner SR5, body: [Access Cab, Double Cab (2011-2015)], engine: 2.7L I4 }
+          - PreRunner SR5
           - { name: X-Runner (2005-2013), body: Access Cab }
+          - PreRunner TRD Sport
+          - { name: TRD Sport, drive: 4WD }
+          - PreRunner TRD Off-Road
+          - { name: TRD Off-Road, drive: 4WD }
+          - { name: PreRunner Limited (2013-2015), body: Double Cab }
+          - { name: Limited (2013-2015), body: Double Cab, drive: 4WD }
           - { name: TRD Pro (2015), drive: 4WD }
       - years: 2016-2023
         body: [Access Cab, Double Cab]
@@ -162,7 +178,7 @@ models:
           - { name: Base, engine: [4.6L V8, 5.7L V8] }
           - { name: SR5, engine: [4.6L V8, 5.7L V8] }
           - Limited
-          - { name: Platinum (2013), body: CrewMax }
+          - { name: Platinum, body: CrewMax }
       - years: 2014-2021
         body: [Double Cab, CrewMax]
         drive: [2WD, 4WD]

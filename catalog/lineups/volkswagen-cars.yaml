@@ -382,7 +382,7 @@ models:
           - { name: TDI SEL (2015), engine: 2.0L I4 Turbo Diesel }
           - { name: GLI Autobahn (2012-2014), engine: 2.0L I4 Turbo }
           - { name: GLI SEL (2015-2016), engine: 2.0L I4 Turbo }
-          - { name: Base (2013), engine: 1.4L I4 Turbo Hybrid }
+          - { name: Hybrid (2013), engine: 1.4L I4 Turbo Hybrid }
           - { name: SE (2013-2015), engine: 1.4L I4 Turbo Hybrid }
           - { name: SEL (2013-2015), engine: 1.4L I4 Turbo Hybrid }
           - { name: SEL Premium (2013-2016), engine: 1.4L I4 Turbo Hybrid }

@@ -25,7 +25,7 @@ groups:
       - { position: 8, years: 2001-2004, engine: { 6: 5.9L I6 Turbo Diesel, 7 C: 5.9L I6 HO Turbo Diesel } }
   - models: [1500*, 2500, 3500]
     years: 2012-
-    vpicTrims: { ST: [Tradesman*, Express], SLT: [Big Horn, Lone Star, Outdoorsman, Harvest], Sport: [R/T, Night], Big Horn: Lone Star }
+    vpicTrims: { ST: [Tradesman*, Express], SLT: [Big Horn, Lone Star, Outdoorsman, Harvest], Sport: [R/T, Night], Big Horn: Lone Star, SSV: Special Service }
     positions:
       - { position: 6, drive: { 2 4 6 E P: 2WD, 3 5 7 F R: 4WD } }
       - { position: 6, body: { 2 3: not *Dually, P R: '*Dually' } }

@@ -3,6 +3,8 @@ groups:
   - { models: Celebrity, years: 1982-1983, vpicModels: Malibu }
   - { models: [Celebrity, Malibu], years: 1982-1983, positions: [{ position: 6, model: { 19 27: Celebrity, 35 69: Malibu } }] }
   - { models: Impala, years: 1994-1996, prefixes: [1G1BL52P, 1G1BN52P] }
+  - { models: Malibu, years: 2013-2015, positions: [{ position: 8, engine: { A L: 2.5L I4, R: '*Hybrid', X: '*Turbo' } }] }
+  - { models: Malibu, years: 2013, vpicTrims: { 2LT: 3LT } }
   - { models: Estate Wagon, years: 1990, prefixes: [1G4BR8] }
   - { models: Sixty Special, vpicModels: 60 Special }
   - { models: Fleetwood, years: 1991-1992, vpicModels: 60 Special }

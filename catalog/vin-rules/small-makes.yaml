@@ -1,6 +1,7 @@
-makes: [Bugatti, CODA, Ferrari, Freightliner, Lamborghini, Lotus, Maserati, Mobility Ventures, Pagani, Qvale, Sterling, VPG]
+makes: [Bugatti, Checker, CODA, Ferrari, Freightliner, Lamborghini, Lotus, Maserati, Mobility Ventures, Pagani, Qvale, Sterling, VPG]
 groups:
   - { models: Chiron, years: 2022-2024, prefixes: [VF9S*3V3] }
+  - { models: Marathon, vpicModels: [A-11, A-12] }
   - { models: Sedan, vpicModels: CODA }
   - { models: F355, vpicModels: 355* }
   - { models: F430, vpicModels: 430 }

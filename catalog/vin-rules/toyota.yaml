@@ -20,9 +20,9 @@ groups:
       - { position: 4, body: { N P: Regular Cab, S T U V W: [Xtracab, Access Cab], G H J K L M: Double Cab } }
       - { position: 4, drive: { G J K N S T V: 2WD, H L M P U W: 4WD } }
       - { position: 5, engine: { L: 2.4L I4, M X: 2.7L I4, N: 3.4L V6, U: 4.0L V6 } }
-      - { position: 6, years: 1998-2004, series: { 9: PreRunner, other: not PreRunner } }
-      - { position: 6, years: 2005-2009, series: { 6 7: PreRunner, other: not PreRunner } }
-      - { position: 7, years: 2010-2015, series: { G H: PreRunner, other: not PreRunner } }
+      - { position: 6, years: 1998-2004, series: { 9: PreRunner*, other: not PreRunner* } }
+      - { position: 6, years: 2005-2009, series: { 6 7: PreRunner*, other: not PreRunner* } }
+      - { position: 7, years: 2010-2015, series: { G H: PreRunner*, other: not PreRunner* } }
   - models: Tacoma
     years: 2016-2023
     ignoresVpicTrims: true

@@ -1,6 +1,6 @@
 makes: [Audi, Bentley, Porsche, Volkswagen]
 groups:
-  - { models: [Coupe, Quattro], years: 1981-1987, vpicModels: 4000 }
+  - { models: [Coupe, Coupe GT, Quattro], years: 1981-1987, vpicModels: 4000 }
   - { models: Continental Flying Spur, years: 2006, prefixes: [SCBBR53W] }
   - { models: 928, years: 1983-1988, prefixes: ['WP0J[AB]092'] }
   - { models: Carrera GT, prefixes: [WP0CA298] }

@@ -14,9 +14,16 @@ models:
   Coupe:
     segment: sports
     retention: average
-    new: { 1981: [12000, 12000], 1987: [17600, 17600], 1991: [31000, 31000] }
+    new: { 1981: [12000, 12000], 1983: [12700, 12700] }
     collectible:
-      - { years: 1981-1991, retail: 9000 }
+      - { years: 1981-1983, retail: 7000 }
+  Coupe GT: { segment: sports, retention: average, new: { 1984: [14500, 14500], 1987: [17600, 17600] }, collectible: [{ years: 1984-1987, retail: 8000 }] }
+  Coupe Quattro:
+    segment: sports
+    retention: average
+    new: { 1990: [29800, 29800], 1991: [31000, 31000] }
+    collectible:
+      - { years: 1990-1991, retail: 9000 }
   Quattro:
     segment: sports
     retention: high

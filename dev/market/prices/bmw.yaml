@@ -196,3 +196,4 @@ models:
     segment: luxury-suv
     retention: low
     new: { 2027: [61000, 61000] }
+  ActiveE: { segment: luxury, retention: very-low, new: { 2011: [45000, 45000] } }

@@ -141,3 +141,4 @@ models:
   Transit 350: { segment: van, retention: average, new: { 2015: [33000, 40000], 2020: [37500, 47000], 2026: [50500, 64000] } }
   Transit Connect: { segment: van, retention: average, new: { 2010: [21200, 22500], 2016: [22700, 29300], 2023: [33000, 37500] } }
   Windstar: { segment: minivan, retention: very-low, new: { 1995: [17700, 23800], 2003: [21000, 34000] } }
+  Th!nk City: { segment: economy, retention: very-low, new: { 2001: [22000, 22000] } }

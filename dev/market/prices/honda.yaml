@@ -26,3 +26,5 @@ models:
   Prologue: { segment: suv, retention: very-low, new: { 2024: [47400, 56000] } }
   Ridgeline: { segment: pickup, retention: average, new: { 2006: [27700, 31500], 2014: [29600, 37500], 2017: [29500, 41000], 2021: [36500, 43900], 2026: [40600, 47200] } }
   S2000: { segment: sports, retention: very-high, new: { 2000: [32000, 32000], 2009: [35000, 38000] }, collectible: [{ years: 2008-2009, series: CR, retail: 72000 }, { years: 2004-2009, retail: 31000 }, { years: 2000-2003, retail: 25000 }] }
+  EV Plus: { segment: economy, retention: very-low, new: { 1997: [53900, 53900] } }
+  FCX Clarity: { segment: mainstream, retention: very-low, new: { 2008: [50000, 50000] } }

@@ -18,3 +18,4 @@ models:
     segment: suv
     retention: low
     new: { 2013: [23200, 35500], 2016: [23600, 36000] }
+  E: { segment: economy, retention: very-low, new: { 2008: [40000, 40000] } }

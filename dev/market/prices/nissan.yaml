@@ -57,3 +57,5 @@ models:
     retention: average
     new: { 2023: [40000, 53000], 2026: [43000, 56000] }
     premium: { NISMO: 1.53 }
+  Altra EV: { segment: economy, retention: very-low, new: { 1998: [51000, 51000] } }
+  Hypermini: { segment: economy, retention: very-low, new: { 2001: [30000, 30000] } }
