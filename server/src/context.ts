@@ -1,3 +1,4 @@
+import { ADMIN_SESSION_LIFETIME_SECONDS } from '@laneworth/core/admin';
 import { connectDatabase, type DatabaseConnection } from './db/connection';
 import { migrateDatabase } from './db/migrate';
 import type { Mailer } from './mail/mailer';
@@ -8,6 +9,8 @@ import {
 } from './services/accounts/authenticator';
 import { createSignInLimiter, type SignInLimiter } from './services/accounts/sign-in-limiter';
 import type { Settings } from './settings';
+import { createFileMediaStore } from './storage/file-media-store';
+import type { MediaStore } from './storage/media-store';
 
 const DEALER_REALM: AuthRealm = {
   sessionTable: 'auth_session',
@@ -16,11 +19,20 @@ const DEALER_REALM: AuthRealm = {
   isExtendedByUse: true,
 };
 
+const ADMIN_REALM: AuthRealm = {
+  sessionTable: 'admin_session',
+  verificationTable: 'admin_verification',
+  sessionLifetimeSeconds: ADMIN_SESSION_LIFETIME_SECONDS,
+  isExtendedByUse: false,
+};
+
 /** The dependencies of routers and services. */
 export interface ServerContext extends DatabaseConnection {
   settings: Settings;
   mailer: Mailer;
+  mediaStore: MediaStore;
   dealerAuthenticator: Authenticator;
+  adminAuthenticator: Authenticator;
   signInLimiter: SignInLimiter;
 }
 
@@ -36,7 +48,9 @@ export async function createServerContext(
     pool,
     settings,
     mailer,
+    mediaStore: createFileMediaStore(settings.MEDIA_DIRECTORY),
     dealerAuthenticator: createAuthenticator(db, settings, DEALER_REALM),
+    adminAuthenticator: createAuthenticator(db, settings, ADMIN_REALM),
     signInLimiter: createSignInLimiter(pool, settings),
   };
 }

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { config as loadEnvFile } from 'dotenv';
+import { createAddAdminCommand, createRemoveAdminCommand } from './administrators';
 import { createCheckCommand } from './check';
 import { createExportCommand } from './export';
 import { describeFailure } from './failures';
@@ -13,6 +14,8 @@ loadEnvFile({ quiet: true });
 
 const program = new Command('admin')
   .description("Laneworth's administration commands")
+  .addCommand(createAddAdminCommand())
+  .addCommand(createRemoveAdminCommand())
   .addCommand(createLoadCatalogCommand())
   .addCommand(createCheckCommand())
   .addCommand(createImportCommand())

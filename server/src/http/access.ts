@@ -4,15 +4,19 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { ServerContext } from '../context';
 import { findProfile } from '../services/accounts/profiles';
+import { isAdministrator } from '../services/admin/administrators';
 import { enforceRateLimit } from '../services/rate-limit';
+import { getAdminToken } from './admin-cookie';
 
-export type Access = 'public' | 'signedIn' | 'approved';
+export type Access = 'public' | 'signedIn' | 'approved' | 'admin';
 
 /** The access of a route that declares none. */
 export const DEFAULT_ACCESS: Access = 'approved';
 
 /** For each server process. A first sync makes several hundred requests. */
 const MAX_REQUESTS_PER_USER_PER_MINUTE = 3000;
+
+const SESSION_ENDED_MESSAGE = 'Your sign-in has ended. Sign in again.';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -28,6 +32,18 @@ export function getBearerToken(request: FastifyRequest): string {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw new ApiError('unauthenticated', 'Sign in to continue.');
   return token;
+}
+
+async function authenticateDealer(context: ServerContext, request: FastifyRequest): Promise<User> {
+  const user = await context.dealerAuthenticator.findUser(getBearerToken(request));
+  if (user) return user;
+  throw new ApiError('unauthenticated', SESSION_ENDED_MESSAGE);
+}
+
+async function authenticateAdmin(context: ServerContext, request: FastifyRequest): Promise<User> {
+  const user = await context.adminAuthenticator.findUser(getAdminToken(request));
+  if (user && (await isAdministrator(context.db, user.email))) return user;
+  throw new ApiError('unauthenticated', SESSION_ENDED_MESSAGE);
 }
 
 async function requireApproval({ db }: ServerContext, user: User): Promise<void> {
@@ -50,8 +66,8 @@ export function registerAccessControl(app: FastifyInstance, context: ServerConte
     const access = request.routeOptions.config.access ?? DEFAULT_ACCESS;
     if (access === 'public' || request.is404) return;
 
-    const user = await context.dealerAuthenticator.findUser(getBearerToken(request));
-    if (!user) throw new ApiError('unauthenticated', 'Your sign-in has ended. Sign in again.');
+    const authenticateUser = access === 'admin' ? authenticateAdmin : authenticateDealer;
+    const user = await authenticateUser(context, request);
     await enforceRateLimit(userLimiter, user.id);
     if (access === 'approved') await requireApproval(context, user);
     request.user = user;

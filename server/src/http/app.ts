@@ -1,20 +1,25 @@
 import { randomUUID } from 'node:crypto';
+import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { ServerContext } from '../context';
 import { ROUTERS } from '../routers';
 import { registerAccessControl } from './access';
+import { backOfficePages, findBackOfficeBuild } from './back-office-pages';
 import { registerErrorHandlers } from './error-handler';
 import { createLoggerOptions } from './logging';
 import { registerOpenApi } from './openapi';
+import { registerSecurityHeaders } from './security-headers';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
 /** Builds the HTTP application without listening. */
-export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
+export async function buildApp(
+  context: ServerContext,
+  backOfficeDirectory = findBackOfficeBuild(),
+): Promise<FastifyInstance> {
   const { settings } = context;
   const app = Fastify({
     logger: createLoggerOptions(settings),
@@ -25,7 +30,8 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
 
-  await app.register(helmet);
+  await registerSecurityHeaders(app, settings);
+  await app.register(cookie);
   await app.register(cors, {
     origin: settings.CORS_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
@@ -35,5 +41,6 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   registerAccessControl(app, context);
   await registerOpenApi(app);
   for (const router of ROUTERS) await app.register(router, { context });
+  await app.register(backOfficePages, { directory: backOfficeDirectory });
   return app;
 }

@@ -10,13 +10,16 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError('internal', 'Something went wrong on our side. Try again.');
 }
 
+export function createErrorBody({ code, message }: ApiError, requestId: string): ErrorBody {
+  return { service: 'laneworth', code, message, requestId };
+}
+
 export function registerErrorHandlers(app: FastifyInstance): void {
   app.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
-    const { code, message, statusCode } = toApiError(error);
-    if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
+    const apiError = toApiError(error);
+    if (apiError.statusCode >= 500) request.log.error({ err: error }, 'request failed');
     if ('retryAfterSeconds' in error) reply.header('retry-after', error.retryAfterSeconds);
-    const body: ErrorBody = { service: 'laneworth', code, message, requestId: request.id };
-    return reply.status(statusCode).send(body);
+    return reply.status(apiError.statusCode).send(createErrorBody(apiError, request.id));
   });
 
   app.setNotFoundHandler(() => {

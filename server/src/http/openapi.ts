@@ -4,11 +4,13 @@ import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import packageJson from '../../package.json' with { type: 'json' };
 import { type Access, DEFAULT_ACCESS } from './access';
+import { ADMIN_COOKIE_NAME } from './admin-cookie';
 
 const SECURITY_REQUIREMENTS: Record<Access, Record<string, string[]>[]> = {
   public: [],
   signedIn: [{ sessionToken: [] }],
   approved: [{ sessionToken: [] }],
+  admin: [{ adminCookie: [] }],
 };
 
 /** Serves GET /openapi.json. Each operation states its access rule in `x-access`. */
@@ -17,7 +19,12 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Laneworth API', version: packageJson.version },
-      components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: {
+          sessionToken: { type: 'http', scheme: 'bearer' },
+          adminCookie: { type: 'apiKey', in: 'cookie', name: ADMIN_COOKIE_NAME },
+        },
+      },
     },
     transform(input) {
       const access = input.route.config?.access ?? DEFAULT_ACCESS;

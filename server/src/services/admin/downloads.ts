@@ -1,0 +1,30 @@
+import { Readable } from 'node:stream';
+import { toCalendarDate } from '@laneworth/core/calendar';
+import type { ImportKind } from '@laneworth/core/imports';
+import type { Database } from '../../db/connection';
+import { exportFile } from '../imports';
+import { getCurrentManifest } from '../sync/versions';
+
+/** Without it, Excel reads UTF-8 as the system's code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** The import reader skips a title row. */
+const SAMPLE_TITLE_ROW = 'Sample values\n';
+
+export async function openDownload(
+  db: Database,
+  kind: ImportKind,
+): Promise<{ fileName: string; content: Readable }> {
+  const { isSample } = await getCurrentManifest(db);
+
+  async function* generateContent(): AsyncGenerator<string> {
+    yield BYTE_ORDER_MARK;
+    if (isSample) yield SAMPLE_TITLE_ROW;
+    yield* exportFile(db, kind);
+  }
+
+  return {
+    fileName: `${isSample ? 'sample-' : ''}${kind}-${toCalendarDate(new Date())}.csv`,
+    content: Readable.from(generateContent(), { objectMode: false }),
+  };
+}
