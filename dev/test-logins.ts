@@ -62,4 +62,10 @@ export const TEST_LOGINS: readonly TestLogin[] = [
   },
 ];
 
+/** Each start gives this address the administrator's role. */
+export const ADMIN_TEST_LOGIN: TestLogin = {
+  label: 'Administrator',
+  email: 'admin@laneworth.test',
+};
+
 export const mailboxCodeSchema = z.object({ code: z.string() });

@@ -3,9 +3,15 @@ import { config as loadEnvFile } from 'dotenv';
 import { API_PORT, APP_PORT } from '../ports';
 import { buildDevServer } from '../server/dev-server';
 import { DEFAULT_DATABASE_URL } from '../server/postgres';
-import { TEST_LOGINS } from '../test-logins';
+import { ADMIN_TEST_LOGIN, TEST_LOGINS } from '../test-logins';
 import { LaunchError, prepareDatabase, requireFreePort } from './preflight';
-import { APP_URL, startBrowserBundler, startMarketLoader, startPhoneBundler } from './subprocesses';
+import {
+  APP_URL,
+  startBackOfficeBundler,
+  startBrowserBundler,
+  startMarketLoader,
+  startPhoneBundler,
+} from './subprocesses';
 
 function printSummary(isPhone: boolean): void {
   const apiUrl = `http://localhost:${API_PORT}`;
@@ -17,7 +23,7 @@ Laneworth is running with sample values. Ctrl-C stops it.
   API          ${apiUrl} (reference at /openapi.json)
 
 Test logins are buttons on the sign-in screens. Mailed codes are printed here.
-${TEST_LOGINS.map(({ label, email }) => `  ${label.padEnd(13)}${email}`).join('\n')}
+${[...TEST_LOGINS, ADMIN_TEST_LOGIN].map(({ label, email }) => `  ${label.padEnd(15)}${email}`).join('\n')}
 `);
 }
 
@@ -32,11 +38,12 @@ async function launchApplication(): Promise<void> {
   await requireFreePort(APP_PORT);
   await prepareDatabase(databaseUrl);
 
-  const bundle = isPhone ? undefined : startBrowserBundler();
+  const appBundle = isPhone ? undefined : startBrowserBundler();
+  const backOfficeBundle = startBackOfficeBundler();
   const server = await buildDevServer(databaseUrl);
   await startMarketLoader(databaseUrl);
   await server.listen({ host: isPhone ? '0.0.0.0' : '127.0.0.1', port: API_PORT });
-  await bundle;
+  await Promise.all([appBundle, backOfficeBundle]);
   printSummary(isPhone);
   if (isPhone) startPhoneBundler();
 }

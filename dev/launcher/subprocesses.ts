@@ -1,7 +1,9 @@
+import { existsSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { execa, execaNode } from 'execa';
 import { APP_PORT } from '../ports';
+import { BACK_OFFICE_DIRECTORY } from '../server/directories';
 
 const DEV_DIRECTORY = path.join(import.meta.dirname, '..');
 const POLL_INTERVAL_MS = 250;
@@ -53,6 +55,24 @@ export async function startBrowserBundler(): Promise<void> {
   console.log('App: Bundling');
   const bundlePath = /<script src="([^"]+)"/.exec(await waitForPage())?.[1] ?? '/';
   await (await fetch(new URL(bundlePath, APP_URL))).arrayBuffer();
+}
+
+/**
+ * Resolves after the first build, and rebuilds after each edit. The real server serves the output,
+ * so development has production's origin, cookie and Content Security Policy.
+ */
+export async function startBackOfficeBundler(): Promise<void> {
+  rmSync(BACK_OFFICE_DIRECTORY, { recursive: true, force: true });
+  const inputArguments = ['backoffice', '--config', '../backoffice/vite.config.ts'];
+  const outputArguments = ['--outDir', BACK_OFFICE_DIRECTORY, '--sourcemap', '--logLevel', 'error'];
+  const subprocess = execa('vite', ['build', ...inputArguments, ...outputArguments, '--watch'], {
+    cwd: DEV_DIRECTORY,
+    preferLocal: true,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  exitOnFailure('Vite', subprocess);
+  const indexPath = path.join(BACK_OFFICE_DIRECTORY, 'index.html');
+  while (!existsSync(indexPath)) await delay(POLL_INTERVAL_MS);
 }
 
 export function startPhoneBundler(): void {

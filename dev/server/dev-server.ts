@@ -6,11 +6,10 @@ import { buildApp } from '@laneworth/server/http/app';
 import { parseSettings } from '@laneworth/server/settings';
 import type { FastifyInstance } from 'fastify';
 import { API_PORT, APP_PORT } from '../ports';
+import { BACK_OFFICE_DIRECTORY, DATA_DIRECTORY } from './directories';
 import { createMailbox } from './mailbox';
 import { mailboxRouter } from './mailbox-router';
 import { seedTestLogins } from './seed-test-logins';
-
-const DATA_DIRECTORY = path.join(import.meta.dirname, '../.cache');
 
 /** Generated once for each checkout, so that sessions survive a restart. */
 function loadAuthSecret(): string {
@@ -36,7 +35,7 @@ export async function buildDevServer(databaseUrl: string): Promise<FastifyInstan
   const context = await createServerContext(settings, mailbox);
   await seedTestLogins(context);
 
-  const app = await buildApp(context);
+  const app = await buildApp(context, BACK_OFFICE_DIRECTORY);
   await app.register(mailboxRouter, { mailbox });
   return app;
 }

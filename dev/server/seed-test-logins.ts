@@ -1,7 +1,9 @@
 import type { ServerContext } from '@laneworth/server/context';
-import { TEST_LOGINS } from '../test-logins';
+import { addAdministrator } from '@laneworth/server/services/admin/administrators';
+import { ADMIN_TEST_LOGIN, TEST_LOGINS } from '../test-logins';
 
 export async function seedTestLogins({ db, dealerAuthenticator }: ServerContext): Promise<void> {
+  await addAdministrator(db, ADMIN_TEST_LOGIN.email, 'dev server');
   for (const { email, profile } of TEST_LOGINS) {
     // A first sign-in creates the user.
     const code = await dealerAuthenticator.createCode(email);

@@ -1,0 +1,3 @@
+import { renderBackOffice } from './render-back-office';
+
+renderBackOffice();
