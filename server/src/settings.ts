@@ -1,3 +1,4 @@
+import { VIN_PLACEHOLDER } from '@laneworth/core/history-reports';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -7,6 +8,16 @@ export const databaseUrlSchema = z.url({
   protocol: /^postgres(ql)?$/,
   error: 'must be a postgres:// URL',
 });
+
+const urlTemplateSchema = z
+  .string()
+  .refine(
+    (template) =>
+      template.startsWith('https://') &&
+      URL.canParse(template) &&
+      template.includes(VIN_PLACEHOLDER),
+    `must be an https:// URL that contains ${VIN_PLACEHOLDER}`,
+  );
 
 const settingsSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
@@ -32,6 +43,12 @@ const settingsSchema = z.object({
     .default([]),
   SIGN_IN_LIMIT_PER_ADDRESS: z.coerce.number().int().min(1).default(5),
   SIGN_IN_LIMIT_PER_CLIENT: z.coerce.number().int().min(1).default(60),
+  CARFAX_URL_TEMPLATE: urlTemplateSchema.default(
+    'https://www.carfax.com/VehicleHistory/p/Report.cfx?vin={VIN}',
+  ),
+  AUTOCHECK_URL_TEMPLATE: urlTemplateSchema.default(
+    'https://www.autocheck.com/vehiclehistory/?vin={VIN}',
+  ),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

@@ -1,1 +1,3 @@
 export * from './auction-sale';
+export * from './sale-queries';
+export * from './sale-summary';

@@ -12,5 +12,12 @@ export {
   type VinPattern,
 } from './pattern-key';
 export { findVinCandidates, type VinCandidates } from './scan-candidates';
-export { decodedVinSchema, vinSchema, type DecodedVin } from './schemas';
+export { isUnambiguousVin, resemblesVin } from './resembles-vin';
+export {
+  decodedVinSchema,
+  MAX_TYPED_VIN_LENGTH,
+  vinQuerySchema,
+  vinSchema,
+  type DecodedVin,
+} from './schemas';
 export { normalizeVin, parseTypedVin, type TypedVin } from './typed-vin';

@@ -1,6 +1,6 @@
-import { listManufacturerCodes, replaceForbiddenLetters, VIN_LENGTH } from './alphabet';
+import { replaceForbiddenLetters, VIN_LENGTH } from './alphabet';
 import { hasValidCheckDigit } from './check-digit';
-import { MANUFACTURER_CODES } from './manufacturer-codes';
+import { hasKnownManufacturer } from './manufacturers';
 import { listScanReadings, type ScanReading } from './scan-readings';
 
 export interface VinCandidates {
@@ -18,13 +18,6 @@ const CONFUSABLE_GROUPS = ['8B', '5S', '2Z', '6G', '0D', '1L', '1T', '4A', '7T',
 
 /** Fewer digits suggest words, not a misread VIN. */
 const MIN_NEAR_MISS_DIGIT_COUNT = 5;
-
-let knownCodes: Set<string> | undefined;
-
-function hasKnownManufacturer(vin: string): boolean {
-  const codes = (knownCodes ??= new Set(MANUFACTURER_CODES.trim().split(/\s+/)));
-  return listManufacturerCodes(vin).some((code) => codes.has(code));
-}
 
 function isPlausibleVin(vin: string): boolean {
   // A barcode of 17 digits is a part or shipping number.

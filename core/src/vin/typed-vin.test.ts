@@ -6,6 +6,9 @@ const VIN = '2HGFG1B89BH500110';
 describe('parseTypedVin', () => {
   it.each([
     ['lower case', '2hgfg1b89bh500110'],
+    ['a label', 'VIN: 2HGFG1B89BH500110'],
+    ['a dotted label', 'v.i.n. no. 2HGFG1B89BH500110'],
+    ['enclosing punctuation', '“2HGFG1B89BH500110”.'],
     ['spaces and hyphens', ' 2HG FG1B8-9-BH 500110\n'],
     ['the invisible marks of pasted text', '\u202a2HGFG1B89\u00a0BH500110\u200b'],
   ])('accepts %s', (_, text) => {

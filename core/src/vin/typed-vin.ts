@@ -11,8 +11,18 @@ export type TypedVin =
 /** Whitespace, hyphens and dashes, and the invisible marks that pasted text can carry. */
 const SEPARATORS = /[\s\u00ad\u200b-\u2015\u202a-\u202e\u2060\u2212-]/g;
 
+/** "VIN:", "V.I.N." or "VIN #". No VIN starts this way, since none has an I. */
+export const VIN_LABEL = /^\W*V\.?I\.?N\.?(\s*(NUMBER|NO\b\.?))?[\s:#=]*/i;
+
+/** The quotes, brackets and sentence punctuation that get copied along with a VIN. */
+const ENCLOSING_PUNCTUATION = /^["'“‘(*]+|["'”’)*.,;]+$/g;
+
 export function normalizeVin(text: string): string {
-  return text.replace(SEPARATORS, '').toUpperCase();
+  return text
+    .replace(VIN_LABEL, '')
+    .replace(SEPARATORS, '')
+    .replace(ENCLOSING_PUNCTUATION, '')
+    .toUpperCase();
 }
 
 export function parseTypedVin(text: string): TypedVin {
