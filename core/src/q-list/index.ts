@@ -1,0 +1,4 @@
+export * from './item';
+export * from './limits';
+export * from './media';
+export * from './protocol';
