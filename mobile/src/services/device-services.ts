@@ -6,8 +6,10 @@ import type { Connectivity, NetworkMonitor } from '../ports/network';
 import { createHttpAccountsApi } from './api/accounts-api';
 import { createHttpGuideApi } from './api/guide-api';
 import { createHttpClient, type HttpClient } from './api/http-client';
+import type { DeviceDatabase } from './db/device-database';
 import type { Guide } from './guide/guide-types';
 import { openGuide } from './guide/open-guide';
+import { openUserDatabase } from './q-list/storage/user-database';
 import { openSession, type SessionService } from './session';
 
 /** The services that exist whoever is signed in. */
@@ -16,6 +18,8 @@ export interface DeviceServices {
   http: HttpClient;
   session: SessionService;
   guide: Guide;
+  /** The users' own data, apart from the guide so that clearing values spares it. */
+  userDatabase: DeviceDatabase;
   connectivity: StoreApi<Connectivity>;
   /** Sends a defect to the crash reporter, and ignores an expected failure. */
   reportError: (error: unknown) => void;
@@ -55,6 +59,8 @@ export async function openDeviceServices(adapters: Adapters): Promise<DeviceServ
     api: createHttpGuideApi(http),
     crypto,
   });
+  // Databases open one after the other: of two concurrent first opens, one may look empty.
+  const userDatabase = await openUserDatabase(await adapters.openSqlite('user.db'));
   const connectivity = await watchConnectivity(adapters.network);
-  return { adapters, http, session, guide, connectivity, reportError };
+  return { adapters, http, session, guide, userDatabase, connectivity, reportError };
 }

@@ -3,7 +3,9 @@ import type { StoreApi } from 'zustand/vanilla';
 import { HISTORY_FORMAT, type HistoryState } from '../stores/history';
 import { getStorageKey, openPersistentStore } from '../stores/persistent-store';
 import { type Preferences, PREFERENCES_FORMAT } from '../stores/preferences';
+import { createHttpQListApi } from './api/q-list-api';
 import type { DeviceServices } from './device-services';
+import { deleteQList, openQList, type QList, refreshQListQueries } from './q-list/open-q-list';
 import { refreshGuideQueries } from './query-client';
 import { createSyncController, type SyncController } from './sync-controller';
 
@@ -13,6 +15,7 @@ export interface UserServices {
   preferences: StoreApi<Preferences>;
   history: StoreApi<HistoryState>;
   sync: SyncController;
+  qList: QList;
   /** Ends all background work. The user's stored data stays. */
   close: () => Promise<void>;
 }
@@ -22,7 +25,7 @@ export async function openUserServices(
   queryClient: QueryClient,
   userId: string,
 ): Promise<UserServices> {
-  const { storage } = device.adapters;
+  const { storage, apiUrl, media, crypto } = device.adapters;
   const preferences = await openPersistentStore(storage, PREFERENCES_FORMAT, userId);
   const history = await openPersistentStore(storage, HISTORY_FORMAT, userId);
   const sync = await createSyncController({
@@ -30,10 +33,40 @@ export async function openUserServices(
     preferences,
     onGuideChange: () => refreshGuideQueries(queryClient),
   });
-  return { userId, preferences, history, sync, close: sync.stop };
+  const qList = openQList({
+    userId,
+    preferences,
+    database: device.userDatabase,
+    api: createHttpQListApi(device.http, apiUrl),
+    files: media.files,
+    encoder: media.encoder,
+    createUuid: crypto.createUuid,
+    connectivity: device.connectivity,
+    reportError: device.reportError,
+    onChange: () => refreshQListQueries(queryClient),
+  });
+  const unsubscribe = sync.store.subscribe(({ status }, previous) => {
+    if (status === 'running' && previous.status !== 'running') void qList.sync.syncNow();
+  });
+
+  return {
+    userId,
+    preferences,
+    history,
+    sync,
+    qList,
+    async close() {
+      unsubscribe();
+      await Promise.all([sync.stop(), qList.sync.stop()]);
+    },
+  };
 }
 
-export async function deleteUserData({ adapters }: DeviceServices, userId: string): Promise<void> {
+export async function deleteUserData(
+  { adapters, userDatabase }: DeviceServices,
+  userId: string,
+): Promise<void> {
+  await deleteQList(userDatabase, adapters.media.files, userId);
   for (const format of [PREFERENCES_FORMAT, HISTORY_FORMAT]) {
     await adapters.storage.removeItem(getStorageKey(format, userId));
   }

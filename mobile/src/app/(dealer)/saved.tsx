@@ -1,0 +1,1 @@
+export { SavedVehicleScreen as default } from '../../screens/q-list/SavedVehicleScreen';
