@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { ApiError } from '@laneworth/core/errors';
 import { config as loadEnvFile } from 'dotenv';
 import { API_PORT, APP_PORT } from '../ports';
 import { buildDevServer } from '../server/dev-server';
@@ -53,6 +54,7 @@ for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.e
 try {
   await launchApplication();
 } catch (error) {
-  console.error(error instanceof LaunchError ? error.message : error);
+  const isExpected = error instanceof LaunchError || error instanceof ApiError;
+  console.error(isExpected ? error.message : error);
   process.exit(1);
 }
