@@ -104,7 +104,7 @@ describe('start-up', () => {
 });
 
 describe('the back office', () => {
-  it.each(['/admin', '/admin/', '/admin/imports/styles'])('is served at %s', async (url) => {
+  it.each(['/', '/admin', '/admin/', '/admin/imports/styles'])('is served at %s', async (url) => {
     expect(await (await fetchPath(url)).text()).toContain('<title>Laneworth back office</title>');
   });
 

@@ -15,6 +15,7 @@ const PUBLIC_ROUTES = [
   'POST /auth/session',
   'POST /admin/api/auth/code',
   'POST /admin/api/auth/session',
+  'GET /',
   'GET /admin',
   'GET /admin/{*}',
   'GET /admin/assets/{fileName}',

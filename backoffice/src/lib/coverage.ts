@@ -6,9 +6,9 @@ export type CoverageSeries = VehicleClass | 'unvalued';
 export const COVERAGE_SERIES: readonly CoverageSeries[] = [...VEHICLE_CLASSES, 'unvalued'];
 
 export const SERIES_LABELS: Record<CoverageSeries, string> = {
-  car: 'Cars',
-  truck: 'Trucks',
-  suv: 'SUVs',
+  car: 'Valued cars',
+  truck: 'Valued trucks',
+  suv: 'Valued SUVs',
   unvalued: 'No value',
 };
 

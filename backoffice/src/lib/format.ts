@@ -12,5 +12,5 @@ export function formatDay(instant: string): string {
 
 /** "99.9%". It rounds down, so that only a complete share reads "100%". */
 export function formatShare(count: number, totalCount: number): string {
-  return `${totalCount === 0 ? 0 : Math.floor((count * 1000) / totalCount) / 10}%`;
+  return `${Math.floor((count * 1000) / totalCount) / 10}%`;
 }

@@ -71,6 +71,7 @@
     align-items: center;
     gap: var(--row-gap);
     min-height: var(--target-size);
+    padding-top: var(--space-sm);
     cursor: pointer;
   }
 

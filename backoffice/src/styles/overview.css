@@ -31,7 +31,8 @@
 }
 
 .series-unvalued {
-  background: var(--caution);
+  background: var(--cautionTint);
+  box-shadow: inset 0 0 0 1px color-mix(in srgb, var(--caution) 70%, transparent);
 }
 
 .chart {

@@ -38,6 +38,12 @@ export const backOfficePages: FastifyPluginAsyncZod<{ directory: string }> = asy
       reply.sendFile(params.fileName, path.join(directory, 'assets'), ASSET_CACHING),
   );
 
+  app.get(
+    '/',
+    { config: { access: 'public' }, schema: { summary: 'Redirects to the back office' } },
+    (_request, reply) => reply.redirect(BACK_OFFICE_PATH),
+  );
+
   for (const url of [BACK_OFFICE_PATH, `${BACK_OFFICE_PATH}/*`]) {
     app.get(
       url,

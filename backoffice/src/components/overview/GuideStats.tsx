@@ -25,7 +25,9 @@ export function GuideStats({ overview }: { overview: Overview }): ReactNode {
         {STATUS_BADGES[valueFileStatus]}
       </Stat>
       <Stat label="Styles with values" value={formatInteger(valuedStyleCount)}>
-        {formatShare(valuedStyleCount, styleCount)} of {formatCount(styleCount, 'style')}
+        {styleCount === 0
+          ? 'The catalog is empty'
+          : `${formatShare(valuedStyleCount, styleCount)} of ${formatCount(styleCount, 'style')}`}
       </Stat>
       <Stat label="Registrations waiting" value={counts ? formatInteger(counts.pending) : NO_VALUE}>
         {counts && `${formatInteger(counts.rejected)} rejected`}
