@@ -28,6 +28,8 @@ describe('resemblesVin', () => {
     '2019 silverado 1500',
     '19 camry',
     'toyotalandcruiser',
+    'lexusrx',
+    'defender 90 2020',
   ])('rejects "%s"', (text) => {
     expect(resemblesVin(text)).toBe(false);
   });

@@ -11,17 +11,29 @@ import { layout } from '../components/ui/layout';
 import { PageScrollView, TabPage } from '../components/ui/Page';
 import { QueryView } from '../components/ui/QueryView';
 import { SearchField } from '../components/ui/SearchField';
+import { EarlyYearNotice } from '../components/vin/EarlyYearNotice';
+import { submitTypedVin, TypedVinPanel } from '../components/vin/TypedVinPanel';
 import { useApprovedAccount } from '../hooks/use-account';
 import { useSearchIndex } from '../hooks/use-search';
+import { useVinOpener } from '../hooks/use-vin';
 import { commonText } from '../i18n/common';
 import { homeText } from '../i18n/home';
+import { scannerText } from '../i18n/scanner';
 import { createLookupHref } from '../lib/routes';
 import { searchCatalog } from '../lib/search/search-catalog';
+import { SCANNER_HREF } from '../lib/vin/routes';
+import { isVinQuery } from '../lib/vin/vin-query';
 
 function HomeShortcuts(): ReactNode {
   return (
     <>
       <View style={layout.tightStack}>
+        <Button
+          size="large"
+          icon="scan"
+          label={scannerText.title}
+          onPress={() => router.push(SCANNER_HREF)}
+        />
         <Button
           variant="secondary"
           icon="car-outline"
@@ -38,10 +50,25 @@ function HomeShortcuts(): ReactNode {
 function HomeSearch(): ReactNode {
   const [query, setQuery] = useState('');
   const indexQuery = useSearchIndex();
+  const openVin = useVinOpener('push');
+  const isVin = isVinQuery(indexQuery.data, query);
 
   function openBestResult(): void {
     const [bestResult] = indexQuery.data ? searchCatalog(indexQuery.data, query) : [];
     if (bestResult) router.push(createLookupHref(bestResult.target));
+  }
+
+  function renderBody(): ReactNode {
+    if (query.trim() === '') return <HomeShortcuts />;
+    if (isVin) return <TypedVinPanel text={query} onChangeText={setQuery} onSubmit={openVin} />;
+    return (
+      <>
+        <EarlyYearNotice query={query} />
+        <QueryView query={indexQuery}>
+          {(index) => <SearchResults index={index} query={query} />}
+        </QueryView>
+      </>
+    );
   }
 
   return (
@@ -51,15 +78,9 @@ function HomeSearch(): ReactNode {
         placeholder={homeText.searchPlaceholder}
         value={query}
         onChangeText={setQuery}
-        onSubmitEditing={openBestResult}
+        onSubmitEditing={isVin ? () => submitTypedVin(query, openVin) : openBestResult}
       />
-      {query.trim() === '' ? (
-        <HomeShortcuts />
-      ) : (
-        <QueryView query={indexQuery}>
-          {(index) => <SearchResults index={index} query={query} />}
-        </QueryView>
-      )}
+      {renderBody()}
     </>
   );
 }

@@ -27,6 +27,8 @@ for each row when (old.make <> new.make) execute function propagate_style_make()
 create index on auction_sale (sale_date);
 create index on auction_sale (make, sale_date);
 create index on auction_sale (auction_id, sale_date, make);
-create index on auction_sale (style_number, sale_date) include (mileage, price);
+
+-- Covers a page's ids and a summary, because one model's sales are scattered over the whole table.
+create index on auction_sale (style_number, sale_date, id) include (mileage, price);
 create index on vehicle_style (year, make, model);
 `;

@@ -11,9 +11,9 @@ import { buildSaleCondition } from './sale-filter';
 /** Newest first. */
 export async function getSalePage(db: Database, query: SalePageQuery): Promise<SalePage> {
   const { cursor, limit = DEFAULT_SALE_PAGE_SIZE } = query;
-  const matchingSales = db
+  const pageIds = db
     .selectFrom('auctionSale')
-    .selectAll()
+    .select('id')
     .where(await buildSaleCondition(db, query))
     .where(buildCursorCondition(cursor))
     .orderBy('saleDate', 'desc')
@@ -22,7 +22,8 @@ export async function getSalePage(db: Database, query: SalePageQuery): Promise<S
     .limit(limit + 1);
 
   const rows = await db
-    .selectFrom(matchingSales.as('sale'))
+    .selectFrom(pageIds.as('page'))
+    .innerJoin('auctionSale as sale', 'sale.id', 'page.id')
     .innerJoin('vehicleStyle as style', 'style.number', 'sale.styleNumber')
     .select(['sale.id', 'auctionId', 'auctionName', 'saleDate', 'style.id as styleId'])
     .select(['vin', 'mileage', 'conditionGrade', 'price'])

@@ -1,0 +1,1 @@
+export { VehicleSalesScreen as default } from '../../screens/market/VehicleSalesScreen';

@@ -1,0 +1,1 @@
+export { HistoryReportScreen as default } from '../../screens/vin/HistoryReportScreen';
