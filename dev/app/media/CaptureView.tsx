@@ -13,6 +13,7 @@ import { encodeJpeg } from './encoder';
 const VIDEO_CONSTRAINTS = { facingMode: 'environment', width: { ideal: 1280 } };
 const VIDEO_STYLE: CSSProperties = {
   position: 'absolute',
+  inset: 0,
   width: '100%',
   height: '100%',
   objectFit: 'cover',

@@ -21,6 +21,8 @@ export const documentFiles: MediaFiles = {
     if (directory.exists) directory.delete();
   },
   async deleteTemporaryFile(uri) {
+    // For a file of unknown type, Android's picker returns the user's own content: URI, not a copy.
+    if (!uri.startsWith('file:')) return;
     const file = new File(uri);
     if (file.exists) file.delete();
   },

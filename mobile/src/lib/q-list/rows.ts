@@ -5,7 +5,7 @@ import { compareNames } from '../collections';
 import { TOKEN_ALIASES } from '../search/aliases';
 import { listOptionLabels } from './snapshots';
 
-/** What the list needs of an item: a tenth of its size. */
+/** What the list needs of an item. It omits the matrices and earlier snapshots. */
 export interface ItemSummary
   extends
     Omit<QListItem, 'snapshots'>,

@@ -60,6 +60,7 @@ export function MediaPage({ media, name }: { media: Media; name: string }): Reac
             source={{ uri }}
             contentFit="contain"
             cachePolicy="none"
+            draggable={false}
             accessibilityLabel={name}
             style={styles.content}
           />

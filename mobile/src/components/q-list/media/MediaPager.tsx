@@ -25,7 +25,9 @@ export function MediaPager({ media, name, hasOthers, onStep }: MediaPagerProps):
     .enabled(hasOthers && media.kind === 'photo')
     .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
     .runOnJS(true)
-    .onEnd(({ translationX }) => onStep(translationX > 0 ? -1 : 1));
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && translationX !== 0) onStep(translationX > 0 ? -1 : 1);
+    });
 
   return (
     <>

@@ -19,6 +19,7 @@ export function MediaThumbnail({
       source={{ uri }}
       recyclingKey={media.id}
       cachePolicy="memory"
+      draggable={false}
       accessibilityLabel=""
       style={StyleSheet.absoluteFill}
     />

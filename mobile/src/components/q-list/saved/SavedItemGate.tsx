@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSavedItem } from '../../../hooks/use-q-list';
 import { savedText } from '../../../i18n/q-list';
@@ -16,19 +16,23 @@ export function SavedItemGate({
   children: (saved: SavedItem) => ReactNode;
 }): ReactNode {
   const itemQuery = useSavedItem(getParam(useLocalSearchParams(), 'id') ?? '');
+  // A screen that is closing after the deletion of its item shows no message.
+  const isFocused = useIsFocused();
   if (itemQuery.data) return children(itemQuery.data);
   return (
     <PushedPage title={savedText.title}>
       <QueryView query={itemQuery}>
-        {() => (
-          <MessageView
-            icon="bookmark-outline"
-            title={savedText.missingTitle}
-            message={savedText.missingMessage}
-          >
-            <Button label={savedText.openList} onPress={() => router.dismissTo('/q-list')} />
-          </MessageView>
-        )}
+        {() =>
+          isFocused && (
+            <MessageView
+              icon="bookmark-outline"
+              title={savedText.missingTitle}
+              message={savedText.missingMessage}
+            >
+              <Button label={savedText.openList} onPress={() => router.dismissTo('/q-list')} />
+            </MessageView>
+          )
+        }
       </QueryView>
     </PushedPage>
   );

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 const FIRST_RETRY_DELAY_MS = 2000;
-export const MAX_RETRY_DELAY_MS = 5 * 60_000;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 export interface RetryingTask {
   /** Runs the task after any run in progress. Never rejects. */
