@@ -8,6 +8,8 @@ import { registerRootComponent } from 'expo';
 import { API_PORT } from '../ports';
 import { openBrowserSqlite } from './browser-sqlite';
 import { localBilling } from './local-billing';
+import { browserMedia } from './media';
+import { browserScanner } from './scanner';
 import { TestLogins } from './TestLogins';
 
 /** The static export that browser tests use is served with the API under /api. */
@@ -20,6 +22,8 @@ const adapters: Adapters = {
   secrets: AsyncStorage,
   crypto: expoCrypto,
   network: createNetworkMonitor(),
+  scanner: browserScanner,
+  media: browserMedia,
   crashReporter: { recordError: console.error },
   billing: localBilling,
   SignInAccessory: TestLogins,

@@ -3,7 +3,9 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { Adapters } from '../ports/adapters';
 import { createCrashReporter } from './crashlytics';
 import { expoCrypto } from './crypto';
+import { nativeMedia } from './media';
 import { createNetworkMonitor } from './network';
+import { nativeScanner } from './scanner';
 import { secureStore } from './secure-store';
 
 export function createNativeAdapters(apiUrl: string): Adapters {
@@ -14,6 +16,8 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     secrets: secureStore,
     crypto: expoCrypto,
     network: createNetworkMonitor(),
+    scanner: nativeScanner,
+    media: nativeMedia,
     crashReporter: createCrashReporter(),
   };
 }

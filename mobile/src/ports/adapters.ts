@@ -2,7 +2,9 @@ import type { ComponentType } from 'react';
 import type { CrashReporter } from './crash-reporter';
 import type { CryptoProvider } from './crypto';
 import type { Billing } from './entitlements';
+import type { MediaAdapters } from './media';
 import type { NetworkMonitor } from './network';
+import type { ScannerAdapters } from './scanner';
 import type { OpenSqlite } from './sqlite';
 import type { KeyValueStorage } from './storage';
 
@@ -14,6 +16,8 @@ export interface Adapters {
   secrets: KeyValueStorage;
   crypto: CryptoProvider;
   network: NetworkMonitor;
+  scanner: ScannerAdapters;
+  media: MediaAdapters;
   crashReporter: CrashReporter;
   /** Without it, approval alone gives access. */
   billing?: Billing;

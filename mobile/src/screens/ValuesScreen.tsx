@@ -3,6 +3,7 @@ import { calculateValuation, getMatrix, type GuideEntry } from '@laneworth/core/
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { SaveFooter } from '../components/q-list/SaveFooter';
 import { Badge } from '../components/ui/Badge';
 import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
@@ -120,6 +121,13 @@ function VehicleValues({ entry, target }: { entry: GuideEntry; target: ValuesTar
         </View>
         <ResearchActions styleId={style.id} vin={vin} inputs={inputs} />
       </PageScrollView>
+      <SaveFooter
+        entry={entry}
+        vin={vin}
+        inputs={inputs}
+        valuation={valuation}
+        figureKey={figureKey}
+      />
       {openSheet === 'allValues' && (
         <AllValuesSheet
           valuation={valuation}

@@ -39,6 +39,8 @@ export async function createSyncController(
 ): Promise<SyncController> {
   const { guide, session, connectivity, preferences, reportError, onGuideChange } = dependencies;
   const initialStatus = await guide.getStatus();
+  // Signing out cleared the data that the last sync had brought.
+  if (!initialStatus) preferences.setState({ lastSyncAt: null });
   const store = createStore<SyncState>(() => ({
     status: 'idle',
     guideStatus: initialStatus,

@@ -7,7 +7,9 @@ const { tabs } = commonText;
 
 const TABS: readonly TabDefinition[] = [
   { name: 'index', label: tabs.home, icon: 'home-outline', activeIcon: 'home' },
+  { name: 'q-list', label: tabs.qList, icon: 'bookmark-outline', activeIcon: 'bookmark' },
   { name: 'history', label: tabs.history, icon: 'time-outline', activeIcon: 'time' },
+  { name: 'market', label: tabs.market, icon: 'stats-chart-outline', activeIcon: 'stats-chart' },
   { name: 'settings', label: tabs.settings, icon: 'settings-outline', activeIcon: 'settings' },
 ];
 

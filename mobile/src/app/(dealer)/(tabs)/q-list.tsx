@@ -1,0 +1,1 @@
+export { QListScreen as default } from '../../../screens/q-list/QListScreen';
