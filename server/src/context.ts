@@ -2,11 +2,8 @@ import { ADMIN_SESSION_LIFETIME_SECONDS } from '@laneworth/core/admin';
 import { connectDatabase, type DatabaseConnection } from './db/connection';
 import { migrateDatabase } from './db/migrate';
 import type { Mailer } from './mail/mailer';
-import {
-  type Authenticator,
-  type AuthRealm,
-  createAuthenticator,
-} from './services/accounts/authenticator';
+import { type Authenticator, createAuthenticator } from './services/accounts/authenticator';
+import type { AuthRealm } from './services/accounts/session-lookup';
 import { createSignInLimiter, type SignInLimiter } from './services/accounts/sign-in-limiter';
 import type { Settings } from './settings';
 import { createFileMediaStore } from './storage/file-media-store';
@@ -49,8 +46,8 @@ export async function createServerContext(
     settings,
     mailer,
     mediaStore: createFileMediaStore(settings.MEDIA_DIRECTORY),
-    dealerAuthenticator: createAuthenticator(db, settings, DEALER_REALM),
-    adminAuthenticator: createAuthenticator(db, settings, ADMIN_REALM),
+    dealerAuthenticator: createAuthenticator({ db, pool }, settings, DEALER_REALM),
+    adminAuthenticator: createAuthenticator({ db, pool }, settings, ADMIN_REALM),
     signInLimiter: createSignInLimiter(pool, settings),
   };
 }

@@ -100,6 +100,12 @@ describe('a session token', () => {
     expect((await getProfile(token)).statusCode).toBe(401);
   });
 
+  it("is refused with another token's signature", async () => {
+    const [token] = (await createTestUser(server.context)).token.split('.');
+    const [, signature] = (await createTestUser(server.context)).token.split('.');
+    expect((await getProfile(`${token}.${signature}`)).statusCode).toBe(401);
+  });
+
   it('lasts 90 days from its last use', async () => {
     const user = await createTestUser(server.context);
     await runQuery(

@@ -3,7 +3,7 @@ import { ApiError } from '@laneworth/core/errors';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { ServerContext } from '../context';
-import { findProfile } from '../services/accounts/profiles';
+import type { SessionUser } from '../services/accounts/session-lookup';
 import { isAdministrator } from '../services/admin/administrators';
 import { enforceRateLimit } from '../services/rate-limit';
 import { getAdminToken } from './admin-cookie';
@@ -34,23 +34,27 @@ export function getBearerToken(request: FastifyRequest): string {
   return token;
 }
 
-async function authenticateDealer(context: ServerContext, request: FastifyRequest): Promise<User> {
+async function authenticateDealer(
+  context: ServerContext,
+  request: FastifyRequest,
+): Promise<SessionUser> {
   const user = await context.dealerAuthenticator.findUser(getBearerToken(request));
   if (user) return user;
   throw new ApiError('unauthenticated', SESSION_ENDED_MESSAGE);
 }
 
-async function authenticateAdmin(context: ServerContext, request: FastifyRequest): Promise<User> {
+async function authenticateAdmin(
+  context: ServerContext,
+  request: FastifyRequest,
+): Promise<SessionUser> {
   const user = await context.adminAuthenticator.findUser(getAdminToken(request));
   if (user && (await isAdministrator(context.db, user.email))) return user;
   throw new ApiError('unauthenticated', SESSION_ENDED_MESSAGE);
 }
 
-async function requireApproval({ db }: ServerContext, user: User): Promise<void> {
-  const profile = await findProfile(db, user.id);
-  if (profile?.status === 'suspended')
-    throw new ApiError('suspended', 'This account is suspended.');
-  if (profile?.status !== 'approved')
+function requireApproval({ profileStatus }: SessionUser): void {
+  if (profileStatus === 'suspended') throw new ApiError('suspended', 'This account is suspended.');
+  if (profileStatus !== 'approved')
     throw new ApiError('forbidden', 'This account is not approved.');
 }
 
@@ -69,7 +73,7 @@ export function registerAccessControl(app: FastifyInstance, context: ServerConte
     const authenticateUser = access === 'admin' ? authenticateAdmin : authenticateDealer;
     const user = await authenticateUser(context, request);
     await enforceRateLimit(userLimiter, user.id);
-    if (access === 'approved') await requireApproval(context, user);
+    if (access === 'approved') requireApproval(user);
     request.user = user;
   });
 }

@@ -4,37 +4,24 @@ import {
   type Session,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
-  type User,
 } from '@laneworth/core/accounts';
 import { ApiError } from '@laneworth/core/errors';
 import { betterAuth } from 'better-auth';
 import { isAPIError } from 'better-auth/api';
 import { bearer } from 'better-auth/plugins/bearer';
 import { emailOTP } from 'better-auth/plugins/email-otp';
-import type { Database } from '../../db/connection';
+import type { DatabaseConnection } from '../../db/connection';
 import type { Settings } from '../../settings';
+import { type AuthRealm, createSessionLookup, type FindSessionUser } from './session-lookup';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
-const SESSION_REFRESH_INTERVAL_SECONDS = 24 * 60 * 60;
-
-/** A population of sessions. Each has its own tables and key, so a token works in one realm only. */
-export interface AuthRealm {
-  sessionTable: string;
-  verificationTable: string;
-  sessionLifetimeSeconds: number;
-  isExtendedByUse: boolean;
-}
 
 export interface Authenticator {
   /** Replaces any earlier code for `email`. */
   createCode: (email: string) => Promise<string>;
   createSession: (credentials: Credentials) => Promise<Session>;
-  findUser: (token: string) => Promise<User | null>;
+  findUser: FindSessionUser;
   deleteSession: (token: string) => Promise<void>;
-}
-
-function createBearerHeaders(token: string): Headers {
-  return new Headers({ authorization: `Bearer ${token}` });
 }
 
 function rethrowCodeError(error: unknown): never {
@@ -46,25 +33,23 @@ function rethrowCodeError(error: unknown): never {
 }
 
 export function createAuthenticator(
-  db: Database,
+  { db, pool }: DatabaseConnection,
   settings: Settings,
   realm: AuthRealm,
 ): Authenticator {
+  const secret = createHmac('sha256', settings.AUTH_SECRET)
+    .update(realm.sessionTable)
+    .digest('base64');
   const { api } = betterAuth({
     baseURL: settings.PUBLIC_URL,
-    secret: createHmac('sha256', settings.AUTH_SECRET).update(realm.sessionTable).digest('base64'),
+    secret,
     database: { db, type: 'postgres' },
     telemetry: { enabled: false },
     logger: { disabled: true },
     user: { modelName: 'auth_user' },
     account: { modelName: 'auth_account' },
     verification: { modelName: realm.verificationTable },
-    session: {
-      modelName: realm.sessionTable,
-      expiresIn: realm.sessionLifetimeSeconds,
-      updateAge: SESSION_REFRESH_INTERVAL_SECONDS,
-      disableSessionRefresh: !realm.isExtendedByUse,
-    },
+    session: { modelName: realm.sessionTable, expiresIn: realm.sessionLifetimeSeconds },
     plugins: [
       // The table holds unsigned tokens, so a copy of it is not enough to sign in.
       bearer({ requireSignature: true }),
@@ -91,13 +76,10 @@ export function createAuthenticator(
       return { token, user: { id: response.user.id, email: response.user.email } };
     },
 
-    async findUser(token) {
-      const session = await api.getSession({ headers: createBearerHeaders(token) });
-      return session && { id: session.user.id, email: session.user.email };
-    },
+    findUser: createSessionLookup(pool, realm, secret),
 
     async deleteSession(token) {
-      await api.signOut({ headers: createBearerHeaders(token) });
+      await api.signOut({ headers: new Headers({ authorization: `Bearer ${token}` }) });
     },
   };
 }
