@@ -1,6 +1,6 @@
 import type { ImportKind } from '@laneworth/core/imports';
 import { Command } from 'commander';
-import { exportFile } from '../services/imports';
+import { exportLabelledFile } from '../services/admin/downloads';
 import { runWithDatabase } from './database';
 import { createKindArgument, printStream } from './files';
 
@@ -8,5 +8,7 @@ export function createExportCommand(): Command {
   return new Command('export')
     .description('print one kind of data as a CSV file that loads again')
     .addArgument(createKindArgument())
-    .action((kind: ImportKind) => runWithDatabase(({ db }) => printStream(exportFile(db, kind))));
+    .action((kind: ImportKind) =>
+      runWithDatabase(({ db }) => printStream(exportLabelledFile(db, kind))),
+    );
 }

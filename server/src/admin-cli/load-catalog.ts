@@ -4,6 +4,7 @@ import { importBuiltInCatalog } from '../services/imports';
 import { COMMAND_ACTOR, runWithDatabase } from './database';
 
 async function publishCatalog(connection: DatabaseConnection): Promise<void> {
+  console.log('Loading the built-in catalog. This takes about a minute.');
   // Imported here, so that the other commands start without the catalog's modules.
   const { loadCatalog } = await import('@laneworth/catalog');
   const publications = await importBuiltInCatalog(connection, loadCatalog(), COMMAND_ACTOR);

@@ -11,16 +11,20 @@ const BYTE_ORDER_MARK = '\ufeff';
 /** The import reader skips a title row. */
 const SAMPLE_TITLE_ROW = 'Sample values\n';
 
+/** The file of a sample database starts with a title row that says so. */
+export async function* exportLabelledFile(db: Database, kind: ImportKind): AsyncGenerator<string> {
+  const { isSample } = await getCurrentManifest(db);
+  if (isSample) yield SAMPLE_TITLE_ROW;
+  yield* exportFile(db, kind);
+}
+
 export async function openDownload(
   db: Database,
   kind: ImportKind,
 ): Promise<{ fileName: string; content: Readable }> {
-  const { isSample } = await getCurrentManifest(db);
-
   async function* generateContent(): AsyncGenerator<string> {
     yield BYTE_ORDER_MARK;
-    if (isSample) yield SAMPLE_TITLE_ROW;
-    yield* exportFile(db, kind);
+    yield* exportLabelledFile(db, kind);
   }
 
   return {
