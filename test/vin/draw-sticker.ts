@@ -24,9 +24,8 @@ async function drawBarcode({ barcode }: Sticker) {
 export async function drawSticker(page: Page, sticker: Sticker) {
   await page.setViewportSize({ width: IMAGE_SIZE, height: IMAGE_SIZE });
   await page.setContent(`
-    <body style="margin: 0; height: 100vh; display: grid; place-items: center; background: #c8ccd2">
-      <div style="rotate: ${sticker.degrees ?? 0}deg; padding: 40px; border-radius: 20px;
-        background: white; font: 36px/1.6 sans-serif; letter-spacing: 2px">
+    <body style="margin: 0; height: 100vh; display: grid; place-items: center">
+      <div style="rotate: ${sticker.degrees ?? 0}deg; font: 36px/1.6 'DejaVu Sans', sans-serif">
         ${[...STANDARD_LINES, ...sticker.lines].map((line) => `<div>${line}</div>`).join('')}
         ${await drawBarcode(sticker)}
       </div>

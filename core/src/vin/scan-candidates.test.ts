@@ -61,3 +61,16 @@ describe('findVinCandidates', () => {
     expect(findVinCandidates(text)).toEqual({ vins: [], nearMiss });
   });
 });
+
+describe('a character that was read twice', () => {
+  it('is offered with one reading removed', () => {
+    expect(findVinCandidates('2HGFG1B89BHS500110')).toEqual({
+      vins: [],
+      nearMiss: '2HGFG1B89BH500110',
+    });
+  });
+
+  it('is offered as read when two repairs pass the check digit', () => {
+    expect(findVinCandidates('1FAFP55S572G107866').nearMiss).toBe('1FAFP55S572G107866');
+  });
+});

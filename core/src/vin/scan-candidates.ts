@@ -37,15 +37,25 @@ function listSingleRepairs(vin: string): string[] {
   );
 }
 
-function listTruncations(text: string): string[] {
-  return [text.slice(0, VIN_LENGTH), text.slice(-VIN_LENGTH)];
+function areConfusable(first: string, second: string | undefined): boolean {
+  return first === second || CONFUSABLE_GROUPS.some((group) => group.replace(first, '') === second);
+}
+
+/** Drops stray characters from either end, or one reading of a character that was read twice. */
+function listShortenings(text: string): string[] {
+  const withoutDuplicate = [...text].flatMap((character, index) =>
+    areConfusable(character, text[index - 1]) || areConfusable(character, text[index + 1])
+      ? text.slice(0, index) + text.slice(index + 1)
+      : [],
+  );
+  return [...new Set([text.slice(0, VIN_LENGTH), text.slice(-VIN_LENGTH), ...withoutDuplicate])];
 }
 
 function suggestNearMiss({ text, isJoined }: ScanReading): string | null {
   const vin = replaceForbiddenLetters(text);
   if (text.replace(/\D/g, '').length < MIN_NEAR_MISS_DIGIT_COUNT || !/[A-Z]/.test(vin)) return null;
   if (isJoined && !VIN_STRUCTURE.test(vin)) return null;
-  const repairs = vin.length > VIN_LENGTH ? listTruncations(vin) : listSingleRepairs(vin);
+  const repairs = vin.length > VIN_LENGTH ? listShortenings(vin) : listSingleRepairs(vin);
   const [repair, ...otherRepairs] = repairs.filter(isPlausibleVin);
   if (repair !== undefined && otherRepairs.length === 0) return repair;
   return repair !== undefined || hasKnownManufacturer(vin) ? vin : null;

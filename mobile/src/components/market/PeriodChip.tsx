@@ -17,6 +17,12 @@ interface PeriodChipProps {
 function PeriodForm({ period, onSelect }: PeriodChipProps): ReactNode {
   const [range, setRange] = useState<DateRange>(typeof period === 'string' ? {} : period);
   const customRange = range.from ? { from: range.from, to: range.to ?? range.from } : null;
+
+  function changeRange({ from, to }: DateRange): void {
+    if (from && to) onSelect({ from, to });
+    else setRange({ from });
+  }
+
   return (
     <>
       <View style={styles.presets}>
@@ -29,7 +35,7 @@ function PeriodForm({ period, onSelect }: PeriodChipProps): ReactNode {
           />
         ))}
       </View>
-      <RangeCalendar range={range} onChange={setRange} />
+      <RangeCalendar range={range} onChange={changeRange} />
       <Button
         label={customRange ? marketText.formatShowRange(customRange) : marketText.pickDates}
         variant={customRange ? 'primary' : 'secondary'}

@@ -4,6 +4,8 @@ import {
   type ImageRef,
   SaveFormat,
 } from 'expo-image-manipulator';
+import { scannerText } from '../../i18n/scanner';
+import { UserFacingError } from '../../lib/errors';
 
 /** A VIN a quarter of this wide still has over 30 pixels a character. Larger images only cost time. */
 const MAX_EDGE_PIXELS = 2400;
@@ -22,7 +24,9 @@ function transformImage(original: ImageRef, degrees: number): Promise<ImageRef> 
 
 /** The copy is a JPEG in the cache directory, with the original's EXIF orientation applied. */
 export async function createRotatedCopy(uri: string, degrees: number): Promise<string> {
-  const original = await renderImage(ImageManipulator.manipulate(uri));
+  const original = await renderImage(ImageManipulator.manipulate(uri)).catch((cause: unknown) => {
+    throw new UserFacingError(scannerText.failedTitle, { cause });
+  });
   const copy = await transformImage(original, degrees).finally(() => original.release());
   const savedCopy = await copy
     .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })

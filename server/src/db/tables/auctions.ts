@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@laneworth/core/calendar';
+import type { GeneratedAlways } from 'kysely';
 
 export interface AuctionTables {
   auctionSale: AuctionSaleTable;
@@ -11,6 +12,8 @@ export interface AuctionSaleTable {
   saleDate: CalendarDate;
   /** References `vehicleStyle.number`. */
   styleNumber: number;
+  /** The style's make, copied by a trigger. */
+  make: GeneratedAlways<string>;
   vin: string | null;
   mileage: number;
   conditionGrade: number;

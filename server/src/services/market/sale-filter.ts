@@ -35,6 +35,6 @@ export async function buildSaleCondition(
   if (from) conditions.push(builder('auctionSale.saleDate', '>=', from));
   if (to) conditions.push(builder('auctionSale.saleDate', '<=', to));
   if (auctionId) conditions.push(builder('auctionSale.auctionId', '=', auctionId));
-  if (make) conditions.push(sql`auction_sale.make = ${make}`);
+  if (make) conditions.push(builder('auctionSale.make', '=', make));
   return builder.and(conditions);
 }

@@ -1,5 +1,5 @@
 // Metro turns the import of an asset into its URL. dev/metro.config.cjs lists the extensions.
-declare module '*.wasm.js' {
+declare module '*.wasm' {
   const url: string;
   export default url;
 }
@@ -7,6 +7,10 @@ declare module '*.wasm.js' {
 declare module '*.gz' {
   const url: string;
   export default url;
+}
+
+declare module 'tesseract.js-core/tesseract-core-simd-lstm.js' {
+  export default function createCore(options: object): Promise<unknown>;
 }
 
 declare namespace NodeJS {
