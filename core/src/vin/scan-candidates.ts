@@ -37,8 +37,13 @@ function listSingleRepairs(vin: string): string[] {
   );
 }
 
-function areConfusable(first: string, second: string | undefined): boolean {
-  return first === second || CONFUSABLE_GROUPS.some((group) => group.replace(first, '') === second);
+/** Equal characters do not count, since real VINs often repeat one. */
+function areConfusable(first: string, second = first): boolean {
+  if (first === second) return false;
+  return (
+    replaceForbiddenLetters(first) === replaceForbiddenLetters(second) ||
+    CONFUSABLE_GROUPS.some((group) => group.includes(first) && group.includes(second))
+  );
 }
 
 /** Drops stray characters from either end, or one reading of a character that was read twice. */
@@ -48,14 +53,15 @@ function listShortenings(text: string): string[] {
       ? text.slice(0, index) + text.slice(index + 1)
       : [],
   );
-  return [...new Set([text.slice(0, VIN_LENGTH), text.slice(-VIN_LENGTH), ...withoutDuplicate])];
+  const shortenings = [text.slice(0, VIN_LENGTH), text.slice(-VIN_LENGTH), ...withoutDuplicate];
+  return [...new Set(shortenings.map(replaceForbiddenLetters))];
 }
 
 function suggestNearMiss({ text, isJoined }: ScanReading): string | null {
   const vin = replaceForbiddenLetters(text);
   if (text.replace(/\D/g, '').length < MIN_NEAR_MISS_DIGIT_COUNT || !/[A-Z]/.test(vin)) return null;
   if (isJoined && !VIN_STRUCTURE.test(vin)) return null;
-  const repairs = vin.length > VIN_LENGTH ? listShortenings(vin) : listSingleRepairs(vin);
+  const repairs = vin.length > VIN_LENGTH ? listShortenings(text) : listSingleRepairs(vin);
   const [repair, ...otherRepairs] = repairs.filter(isPlausibleVin);
   if (repair !== undefined && otherRepairs.length === 0) return repair;
   return repair !== undefined || hasKnownManufacturer(vin) ? vin : null;
