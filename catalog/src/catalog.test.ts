@@ -1,11 +1,11 @@
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
+import { groupBy, listDistinct } from '@laneworth/core/collections';
 import { formatConfiguration, formatModelName } from '@laneworth/core/vehicles';
 import { computeCheckDigit, getYearCode, normalizePatternKey } from '@laneworth/core/vin';
 import { describe, expect, it } from 'vitest';
 import { createVinDecoder, createVinMatcher, loadCatalog } from '.';
 import { resolveTypedVin } from './cli/vin-command';
-import { groupBy, listUnique } from './collections';
 import { SOURCE_DIRECTORY } from './paths';
 import { checkVinRules } from './vin-rules/check-rules';
 
@@ -83,7 +83,7 @@ describe('typed VINs', () => {
     [createVin('JTKDE167', 2008), '2008 Scion tC'],
     [createVin('4JGDA5HB', 2014), '2014 Mercedes-Benz M-Class'],
   ])('reads %s as a %s', (vin, expected) => {
-    expect(listUnique(findStyles(vin).map(formatModelName))).toEqual([expected]);
+    expect(listDistinct(findStyles(vin).map(formatModelName))).toEqual([expected]);
   });
 
   it.each([
@@ -102,7 +102,7 @@ describe('typed VINs', () => {
   ])('narrows %s, a %s, to %s', (prefix, modelName, configuration) => {
     const matches = findStyles(createVin(prefix, parseInt(modelName)));
     const names = matches.map((style) => `${formatModelName(style)} ${formatConfiguration(style)}`);
-    expect(listUnique(names)).toEqual([`${modelName} ${configuration}`]);
+    expect(listDistinct(names)).toEqual([`${modelName} ${configuration}`]);
   });
 
   it('does not read a mild hybrid as a plug-in hybrid', () => {

@@ -1,6 +1,6 @@
+import { computeOnce, groupBy, listDistinct } from '@laneworth/core/collections';
 import type { VehicleStyle } from '@laneworth/core/vehicles';
 import { getYearCode, type VinPattern } from '@laneworth/core/vin';
-import { groupBy, listUnique, once } from './collections';
 import { createFileCache } from './file-cache';
 import { listLineupFiles, loadStyles } from './lineups/load-styles';
 import { CACHE_DIRECTORY, listFiles, SOURCE_DIRECTORY, VPIC_EXTRACT_PATH } from './paths';
@@ -66,9 +66,11 @@ function listInputFiles(): string[] {
 
 export function createCatalogReader(): CatalogReader {
   const readThrough = createFileCache(CACHE_DIRECTORY, listInputFiles());
-  const readStyles = once(() => readThrough('styles', () => loadStyles()));
-  const getStylesByYearCode = once(() => groupBy(readStyles(), ({ year }) => getYearCode(year)));
-  const getSources = once(() => ({
+  const readStyles = computeOnce(() => readThrough('styles', () => loadStyles()));
+  const getStylesByYearCode = computeOnce(() =>
+    groupBy(readStyles(), ({ year }) => getYearCode(year)),
+  );
+  const getSources = computeOnce(() => ({
     manufacturers: loadManufacturers(),
     ruleFiles: loadVinRules(),
   }));
@@ -89,6 +91,6 @@ export function createCatalogReader(): CatalogReader {
 export function loadCatalog(): Catalog {
   const { readStyles, readVinPatterns } = createCatalogReader();
   const styles = readStyles();
-  const yearCodes = listUnique(styles.map(({ year }) => getYearCode(year)));
+  const yearCodes = listDistinct(styles.map(({ year }) => getYearCode(year)));
   return { styles, vinPatterns: yearCodes.flatMap(readVinPatterns) };
 }

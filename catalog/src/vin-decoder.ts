@@ -1,3 +1,4 @@
+import { groupBy, listDistinct } from '@laneworth/core/collections';
 import type { VehicleStyle } from '@laneworth/core/vehicles';
 import {
   hasValidCheckDigit,
@@ -5,7 +6,6 @@ import {
   listModelYears,
   type DecodedVin,
 } from '@laneworth/core/vin';
-import { groupBy, listUnique } from './collections';
 import { FIRST_PROVISIONAL_YEAR } from './lineups/expand-lineup';
 import { createCatalogReader } from './load-catalog';
 import { createVinMatcher } from './vin-matcher';
@@ -27,7 +27,7 @@ const LIGHT_BODY_CLASS =
   /^(Convertible|Coupe|Crossover|Hatchback|Minivan|Pickup|Roadster|Sedan|Sport|Wagon|(Cargo )?Van)/;
 
 function getOnlyValue<Value>(values: readonly Value[]): Value | null {
-  const [first = null, ...others] = listUnique(values);
+  const [first = null, ...others] = listDistinct(values);
   return others.length === 0 ? first : null;
 }
 

@@ -1,3 +1,4 @@
+import { getOrCreate, memoize } from '@laneworth/core/collections';
 import {
   getPatternIndexKeys,
   getVinIndexKey,
@@ -5,7 +6,6 @@ import {
   YEAR_CODE_INDEX,
   type VinPattern,
 } from '@laneworth/core/vin';
-import { getOrCreate, memoize } from './collections';
 import { createCatalogReader, type CatalogReader } from './load-catalog';
 
 export type VinMatcher = (vin: string) => string[];

@@ -1,5 +1,6 @@
 import type { AuctionSale } from '@laneworth/core/auctions';
 import type { CalendarDate } from '@laneworth/core/calendar';
+import { getElement } from '@laneworth/core/collections';
 import type {
   Figures,
   MileageRule,
@@ -11,7 +12,6 @@ import { getMileageRule } from './adjustments/mileage-rules';
 import { listOptions } from './adjustments/options';
 import { listRegionAdjustments } from './adjustments/regions';
 import { createSaleGenerator } from './auctions/sales';
-import { getElement } from './lib/collections';
 import { toEpochDay } from './lib/epoch-day';
 import { loadPriceBook } from './pricing/price-book';
 import { priceStyles } from './pricing/priced-style';

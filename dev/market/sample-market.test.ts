@@ -1,5 +1,6 @@
 import { loadStyles } from '@laneworth/catalog';
 import { addCalendarDays } from '@laneworth/core/calendar';
+import { getElement, groupBy } from '@laneworth/core/collections';
 import { STATE_CODES } from '@laneworth/core/regions';
 import {
   calculateMileageAdjustment,
@@ -20,7 +21,6 @@ import {
 import { describe, expect, it } from 'vitest';
 import { createSampleMarket } from '.';
 import { loadVolumes } from './auctions/sales-volume';
-import { getElement, groupBy } from './lib/collections';
 import { getMedian } from './lib/math';
 import { loadPriceBook } from './pricing/price-book';
 

@@ -1,5 +1,5 @@
+import { memoize } from '@laneworth/core/collections';
 import type { StyleName } from '@laneworth/core/vehicles';
-import { memoize } from '../collections';
 
 const createSlug = memoize((text: string) =>
   text

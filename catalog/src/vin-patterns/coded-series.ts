@@ -1,4 +1,4 @@
-import { getOrCreate } from '../collections';
+import { getOrCreate } from '@laneworth/core/collections';
 import { hasOverlap } from '../vpic/positions';
 import type { ModelLink } from './model-links';
 import type { StyleFamily, StyleMask } from './style-family';

@@ -1,6 +1,6 @@
+import { groupBy, listDistinct, memoize } from '@laneworth/core/collections';
 import type { VehicleStyle } from '@laneworth/core/vehicles';
 import { formatPatternPositions, getYearCode, type VinPattern } from '@laneworth/core/vin';
-import { groupBy, listUnique, memoize } from '../collections';
 import { FIRST_PROVISIONAL_YEAR } from '../lineups/expand-lineup';
 import { DESCRIPTOR_LENGTH, mergeCharacters } from '../vpic/positions';
 import { collectCodedSeries, findUncodedSeries, type CodedSeries } from './coded-series';
@@ -107,7 +107,7 @@ export function linkVinPatterns(
   for (const [year, yearStyles] of groupBy(styles, (style) => style.year)) {
     for (const pattern of linkYear(year, yearStyles, sources)) {
       const existing = patternsByKey.get(pattern.key);
-      if (existing) existing.styleIds = listUnique([...existing.styleIds, ...pattern.styleIds]);
+      if (existing) existing.styleIds = listDistinct([...existing.styleIds, ...pattern.styleIds]);
       else patternsByKey.set(pattern.key, pattern);
     }
   }

@@ -1,5 +1,5 @@
+import { groupBy } from '@laneworth/core/collections';
 import { formatPatternPositions, VIN_ALPHABET } from '@laneworth/core/vin';
-import { groupBy } from '../collections';
 import {
   listSchemas,
   type Manufacturer,

@@ -1,5 +1,5 @@
+import { groupBy, listDistinct } from '@laneworth/core/collections';
 import type { VehicleStyle } from '@laneworth/core/vehicles';
-import { groupBy, listUnique } from '../collections';
 import type { RuleFile } from '../vin-rules/rule-schema';
 import type { AttributeRule, Manufacturer, VinSchema } from '../vpic/manufacturers';
 import { hasOverlap, mergePositions, parsePositions, type Positions } from '../vpic/positions';
@@ -35,7 +35,7 @@ function listEffects(
   ignoredAttribute: AttributeRule['attribute'] | null,
 ): KeyedEffect[] {
   const bounds = mergePositions(coding.keys.map(({ positions }) => positions));
-  const ownSchemas = listUnique(coding.keys.map(({ schema }) => schema));
+  const ownSchemas = listDistinct(coding.keys.map(({ schema }) => schema));
   const effects = reader
     .readModelName(coding.model)
     .map((effect): KeyedEffect => ({ positions: parsePositions(''), effect, schema: null }));

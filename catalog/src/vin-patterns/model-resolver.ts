@@ -1,5 +1,5 @@
+import { groupBy, listDistinct, memoize } from '@laneworth/core/collections';
 import type { VehicleStyle } from '@laneworth/core/vehicles';
-import { groupBy, listUnique, memoize } from '../collections';
 import { listRuleGroups } from '../vin-rules/load-rules';
 import type { RuleFile, RuleGroup } from '../vin-rules/rule-schema';
 import { findContainedNames, getNameKey, splitNameList, tokenizeName } from './name-tokens';
@@ -32,7 +32,7 @@ const formatPhrase = memoize((name: string) => ` ${tokenizeName(name).join(' ')}
 function listSpellings(vpicModel: string, candidates: readonly CatalogModel[]): string[] {
   const name = vpicModel.replace(/\(.*\)/, '');
   const make = candidates.find((candidate) => name.startsWith(`${candidate.make} `))?.make ?? '';
-  return listUnique([name, name.slice(make.length), ...splitNameList(name)]).filter(getNameKey);
+  return listDistinct([name, name.slice(make.length), ...splitNameList(name)]).filter(getNameKey);
 }
 
 function findNamedModels(vpicModel: string, candidates: readonly CatalogModel[]): CatalogModel[] {
@@ -66,7 +66,7 @@ function findModels(
   );
   // "Expedition" includes the Expedition EL, unless vPIC has a name of its own for that.
   const variants = longerModels.filter((model) => !namedModels.has(model));
-  const matches = listUnique([...findNamedModels(vpicModel, candidates), ...variants]);
+  const matches = listDistinct([...findNamedModels(vpicModel, candidates), ...variants]);
   if (matches.length > 0) return matches;
 
   const names = candidates.map(({ name }) => name);
@@ -132,7 +132,7 @@ export function createModelResolver(
     );
     return {
       styles: matches.flatMap(({ styles }) => styles),
-      ruleGroups: listUnique(matches.flatMap(({ ruleGroups }) => ruleGroups)),
+      ruleGroups: listDistinct(matches.flatMap(({ ruleGroups }) => ruleGroups)),
     };
   };
 }

@@ -1,4 +1,4 @@
-import { listUnique, memoize } from '../collections';
+import { listDistinct, memoize } from '@laneworth/core/collections';
 
 export type Tokens = readonly string[];
 
@@ -55,7 +55,7 @@ export const tokenizeTrim = memoize((trim: string): Tokens => {
     .replace(/\b(\w)\/(\w{1,2})\b/g, '$1$2')
     .replace(/(?<!\s)\+$/, ' plus')
     .replace('!', ' exclaim');
-  return listUnique(tokenizeName(text).map((token) => SYNONYMS.get(token) ?? token));
+  return listDistinct(tokenizeName(text).map((token) => SYNONYMS.get(token) ?? token));
 });
 
 /**

@@ -1,5 +1,5 @@
+import { memoize } from '@laneworth/core/collections';
 import { VIN_ALPHABET } from '@laneworth/core/vin';
-import { memoize } from '../collections';
 import {
   hasOverlap,
   mergeCharacters,

@@ -1,5 +1,5 @@
+import { groupBy, listDistinct } from '@laneworth/core/collections';
 import type { VehicleStyle } from '@laneworth/core/vehicles';
-import { groupBy, listUnique } from '../collections';
 import { listRuleGroups } from '../vin-rules/load-rules';
 import type { RuleFile } from '../vin-rules/rule-schema';
 import type { VinSchema } from '../vpic/manufacturers';
@@ -13,7 +13,7 @@ export function createPrefixSchemas(
   const rules = [...stylesByMake].flatMap(([make, styles]) =>
     listRuleGroups(ruleFiles, make, year).flatMap((group) =>
       group.prefixes.flatMap((prefix) =>
-        listUnique(styles.map(({ model }) => model))
+        listDistinct(styles.map(({ model }) => model))
           .filter((model) => group.models.accepts(model))
           .map((model) => ({ ...prefix, make, model })),
       ),

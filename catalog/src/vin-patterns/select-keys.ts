@@ -1,4 +1,4 @@
-import { listUnique } from '../collections';
+import { listDistinct } from '@laneworth/core/collections';
 import { DESCRIPTOR_LENGTH } from '../vpic/positions';
 import type { Constraint } from './constraints';
 import type { ModelKey } from './model-codings';
@@ -37,7 +37,7 @@ export function selectKeys(
   fullMask: StyleMask,
 ): KeySuffix[] {
   const partition = partitionKeys(keys, constraints, fullMask);
-  const masks = listUnique(partition.map(({ mask }) => mask));
+  const masks = listDistinct(partition.map(({ mask }) => mask));
   const redundantMasks = new Set(masks.filter((mask) => isRedundant(mask, masks)));
   if (redundantMasks.size === 0) return partition;
 

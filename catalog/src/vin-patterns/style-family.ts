@@ -1,5 +1,5 @@
+import { memoize } from '@laneworth/core/collections';
 import type { VehicleStyle } from '@laneworth/core/vehicles';
-import { memoize } from '../collections';
 import type { RuleGroup, StyleField } from '../vin-rules/rule-schema';
 
 /** A set of a family's styles: bit n stands for `styles[n]`. */

@@ -1,4 +1,4 @@
-import { listUnique, memoize } from '../collections';
+import { listDistinct, memoize } from '@laneworth/core/collections';
 import {
   findContainedNames,
   isProperSubset,
@@ -58,7 +58,9 @@ export function createTrimMatcher(family: StyleFamily): TrimMatcher {
   }
 
   return {
-    findSeries: memoize((text: string) => listUnique(splitNameList(text).flatMap(findEntrySeries))),
+    findSeries: memoize((text: string) =>
+      listDistinct(splitNameList(text).flatMap(findEntrySeries)),
+    ),
     findModels: (text) => {
       if (models.length === 1) return [];
       const matches = splitNameList(text).map((entry) => findNames(entry, models));

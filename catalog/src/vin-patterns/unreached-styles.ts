@@ -1,6 +1,6 @@
+import { getOrCreate, groupBy, listDistinct, memoize } from '@laneworth/core/collections';
 import type { VehicleStyle } from '@laneworth/core/vehicles';
 import { isFallbackKey, type VinPattern } from '@laneworth/core/vin';
-import { getOrCreate, groupBy, listUnique, memoize } from '../collections';
 
 const COMPARED_FIELDS = ['series', 'bodyStyle', 'drive', 'engine'] as const;
 
@@ -23,7 +23,7 @@ export function addUnreachedStyles(
   patterns: readonly VinPattern[],
   styles: readonly VehicleStyle[],
 ): VinPattern[] {
-  const styleIdLists = listUnique(
+  const styleIdLists = listDistinct(
     patterns.filter(({ key }) => !isFallbackKey(key)).map(({ styleIds }) => styleIds),
   );
   const reachedIds = new Set(styleIdLists.flat());
@@ -40,7 +40,7 @@ export function addUnreachedStyles(
 
   const extendList = memoize((styleIds: string[]) =>
     styleIds.some((id) => additionsById.has(id))
-      ? listUnique([...styleIds, ...styleIds.flatMap((id) => additionsById.get(id) ?? [])])
+      ? listDistinct([...styleIds, ...styleIds.flatMap((id) => additionsById.get(id) ?? [])])
       : styleIds,
   );
   return patterns.map(({ key, styleIds }) => ({ key, styleIds: extendList(styleIds) }));

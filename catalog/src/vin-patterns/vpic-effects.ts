@@ -1,5 +1,5 @@
+import { getOrCreate, memoize } from '@laneworth/core/collections';
 import type { VehicleStyle } from '@laneworth/core/vehicles';
-import { getOrCreate, memoize } from '../collections';
 import type { Attribute } from '../vpic/extract-format';
 import type { AttributeRule } from '../vpic/manufacturers';
 import { ATTRIBUTE_SELECTORS, selectDrive, selectWeightClass } from './attribute-masks';

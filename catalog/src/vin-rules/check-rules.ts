@@ -1,5 +1,5 @@
+import { listDistinct } from '@laneworth/core/collections';
 import type { VehicleStyle } from '@laneworth/core/vehicles';
-import { listUnique } from '../collections';
 import type { DataFileIssue } from '../lineups/data-file-error';
 import { convertYamlFiles } from '../lineups/yaml-file';
 import { listRuleFiles } from './load-rules';
@@ -19,8 +19,8 @@ function checkNames(
   styles: readonly VehicleStyle[],
   path: DataFileIssue['path'],
 ): DataFileIssue[] {
-  const names = listUnique(styles.map((style) => style[field]));
-  return listUnique(filters.flatMap(({ globs }) => globs))
+  const names = listDistinct(styles.map((style) => style[field]));
+  return listDistinct(filters.flatMap(({ globs }) => globs))
     .filter((glob) => !names.some((name) => matchesGlob(name, glob)))
     .map((glob) => ({
       path,

@@ -1,6 +1,6 @@
+import { memoize } from '@laneworth/core/collections';
 import { parsePatternPositions } from '@laneworth/core/vin';
 import { z } from 'zod';
-import { memoize } from '../collections';
 import { yearRangeSchema, type YearRange } from '../lineups/lineup-schema';
 import { DESCRIPTOR_LENGTH, FIRST_DESCRIPTOR_POSITION, parsePositions } from '../vpic/positions';
 

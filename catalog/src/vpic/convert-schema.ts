@@ -1,5 +1,5 @@
+import { groupBy } from '@laneworth/core/collections';
 import { formatPatternPositions, parsePatternPositions, VIN_ALPHABET } from '@laneworth/core/vin';
-import { groupBy } from '../collections';
 import type { Attribute, AttributeRow, ExtractSchema, ModelRow } from './extract-format';
 import { mergeRows } from './merge-rows';
 import { DESCRIPTOR_LENGTH, hasOverlap, parsePositions } from './positions';

@@ -1,6 +1,6 @@
+import { groupBy, listDistinct } from '@laneworth/core/collections';
 import sqlite, { type Database } from 'node-sqlite3-wasm';
 import { z } from 'zod';
-import { groupBy, listUnique } from '../collections';
 import { convertSchema, ELEMENT_NAMES } from './convert-schema';
 import type { VpicExtract } from './extract-format';
 
@@ -70,7 +70,7 @@ const patternRowsSchema = z.array(
 function queryExtract(database: Database): VpicExtract {
   const manufacturers = manufacturerRowsSchema.parse(database.all(MANUFACTURER_QUERY));
   const assignments = assignmentRowsSchema.parse(database.all(ASSIGNMENT_QUERY));
-  const schemaIds = listUnique(assignments.map(({ schemaId }) => schemaId));
+  const schemaIds = listDistinct(assignments.map(({ schemaId }) => schemaId));
   const patterns = patternRowsSchema.parse(
     database.all(PATTERN_QUERY, [JSON.stringify(schemaIds), JSON.stringify(ELEMENT_NAMES)]),
   );

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
-import { memoize } from '../collections';
+import { memoize } from '@laneworth/core/collections';
 import { VPIC_EXTRACT_PATH } from '../paths';
 import type { Attribute, VpicExtract } from './extract-format';
 import { parsePositions, type Positions } from './positions';

@@ -1,5 +1,5 @@
+import { groupBy } from '@laneworth/core/collections';
 import { formatPatternPositions } from '@laneworth/core/vin';
-import { groupBy } from '../collections';
 import { mergePositions, parsePositions, POSITION_COUNT } from './positions';
 
 type Row<Fields extends string[]> = [key: string, ...fields: Fields];

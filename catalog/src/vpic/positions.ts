@@ -1,5 +1,5 @@
+import { memoize } from '@laneworth/core/collections';
 import { parsePatternPositions, VIN_ALPHABET } from '@laneworth/core/vin';
-import { memoize } from '../collections';
 
 /** The characters that a rule accepts at each of the VIN positions 4-8 and 11. */
 export type Positions = readonly string[];

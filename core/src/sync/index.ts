@@ -1,5 +1,4 @@
 export * from './block-part';
-export * from './grouping';
 export type { JsonPart } from './json-part';
 export * from './listing-days';
 export * from './manifest';

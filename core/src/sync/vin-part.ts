@@ -1,5 +1,5 @@
+import { groupBy } from '../collections';
 import { getPatternIndexKeys } from '../vin';
-import { groupItems } from './grouping';
 import { createInterner, type JsonPart } from './json-part';
 
 /** Positions 1-3 of a pattern key. */
@@ -36,7 +36,7 @@ export function groupPatternsByIndexKey(patterns: readonly NumberedPattern[]): V
 }
 
 function listRules(patterns: readonly NumberedPattern[]): VinRule[] {
-  const groups = groupItems(patterns, (pattern) => JSON.stringify(pattern.styleNumbers));
+  const groups = groupBy(patterns, (pattern) => JSON.stringify(pattern.styleNumbers));
   return Array.from(groups.values(), (group) => [
     group.map(({ key }) => key.replace(MANUFACTURER_POSITIONS, '***')),
     group[0].styleNumbers,

@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { readYamlFile } from '@laneworth/catalog';
+import { getElement, groupBy, memoize } from '@laneworth/core/collections';
 import { formatModelName } from '@laneworth/core/vehicles';
 import { z } from 'zod';
-import { getElement, groupBy, memoize } from '../lib/collections';
 import { type EpochDay, getAge } from '../lib/epoch-day';
 import { createCurve, interpolate } from '../lib/math';
 import { createWeightedSampler, type WeightedSampler } from '../lib/random';

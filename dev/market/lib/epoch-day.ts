@@ -1,5 +1,5 @@
 import { type CalendarDate, countDaysBetween } from '@laneworth/core/calendar';
-import { memoize } from './collections';
+import { memoize } from '@laneworth/core/collections';
 
 /** Days since 1970-01-01. */
 export type EpochDay = number;

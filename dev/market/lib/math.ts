@@ -1,4 +1,4 @@
-import { getElement } from './collections';
+import { getElement } from '@laneworth/core/collections';
 
 /** The points of a piecewise linear function, in ascending order of x. */
 export type Curve = readonly { x: number; y: number }[];

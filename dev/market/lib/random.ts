@@ -1,7 +1,7 @@
 import { crc32 } from 'node:zlib';
+import { getElement } from '@laneworth/core/collections';
 import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
-import { getElement } from './collections';
 
 /** Returns the next uniform value in [0, 1). */
 export type Random = () => number;

@@ -1,5 +1,5 @@
+import { memoize } from '@laneworth/core/collections';
 import { formatConfiguration, type VehicleStyle } from '@laneworth/core/vehicles';
-import { memoize } from '../lib/collections';
 
 /** The factors of all matching patterns multiply. */
 export type FactorTable = readonly (readonly [pattern: RegExp, factor: number])[];

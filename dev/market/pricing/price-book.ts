@@ -2,8 +2,8 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { readYamlFile } from '@laneworth/catalog';
+import { getElement } from '@laneworth/core/collections';
 import type { VehicleClass, VehicleStyle } from '@laneworth/core/vehicles';
-import { getElement } from '../lib/collections';
 import { clamp, type Curve, interpolate } from '../lib/math';
 import { type PriceEntry, priceFileSchema, type Segment } from './price-schema';
 

@@ -1,4 +1,4 @@
-import { groupBy } from '../lib/collections';
+import { groupBy } from '@laneworth/core/collections';
 import { clamp } from '../lib/math';
 import { getConfigurationKey } from './configuration';
 import { getPriceInYear } from './price-book';

@@ -1,5 +1,5 @@
+import { getElement, groupBy } from '@laneworth/core/collections';
 import { formatModelName, type VehicleStyle } from '@laneworth/core/vehicles';
-import { getElement, groupBy } from '../lib/collections';
 import { getMedian } from '../lib/math';
 import { getConfigurationFactor } from './configuration';
 import { getPriceEntry, type PriceBook } from './price-book';

@@ -1,5 +1,5 @@
+import { getElement, groupBy } from '@laneworth/core/collections';
 import type { VehicleStyle } from '@laneworth/core/vehicles';
-import { getElement, groupBy } from '../lib/collections';
 import { getConfigurationFactor } from './configuration';
 import { getPriceInYear } from './price-book';
 import type { PriceEntry } from './price-schema';

@@ -1,5 +1,5 @@
 import { crc32 } from 'node:zlib';
-import { getElement } from '../lib/collections';
+import { getElement } from '@laneworth/core/collections';
 import type { EpochDay } from '../lib/epoch-day';
 import { createRandom } from '../lib/random';
 

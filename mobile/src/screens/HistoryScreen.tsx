@@ -1,4 +1,5 @@
 import { toCalendarDate } from '@laneworth/core/calendar';
+import { listDistinct } from '@laneworth/core/collections';
 import { formatFigureKey } from '@laneworth/core/valuation';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -18,7 +19,6 @@ import { usePreference } from '../hooks/use-preferences';
 import { useUserServices } from '../hooks/use-services';
 import { commonText } from '../i18n/common';
 import { historyText } from '../i18n/history';
-import { listDistinct } from '../lib/collections';
 import { HISTORY_LIMIT, type Lookup } from '../lib/history';
 import { createLookupHref } from '../lib/routes';
 

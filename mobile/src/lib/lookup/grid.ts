@@ -1,4 +1,4 @@
-import { chunkItems } from '../collections';
+import { chunkItems } from '@laneworth/core/collections';
 
 export interface GridSection<Value> {
   title: string;

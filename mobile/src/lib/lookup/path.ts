@@ -1,5 +1,5 @@
+import { compareNames, listDistinct } from '@laneworth/core/collections';
 import type { Nameplate } from '@laneworth/core/vehicles';
-import { compareNames, listDistinct } from '../collections';
 
 /** The picks made so far. A search result may set the make and model before the year. */
 export interface LookupPath {

@@ -1,6 +1,6 @@
+import { compareNames, listDistinct } from '@laneworth/core/collections';
 import { getFigureIndex, type GuideEntry, WHOLESALE_AVERAGE } from '@laneworth/core/valuation';
 import { getSilhouette, type Silhouette, type VehicleStyle } from '@laneworth/core/vehicles';
-import { compareNames, listDistinct } from '../collections';
 import { filterByText } from '../search/text-filter';
 
 export const FACETS = ['bodyStyle', 'drive', 'engine'] as const;

@@ -1,4 +1,4 @@
-import { listDistinct } from '../collections';
+import { listDistinct } from '@laneworth/core/collections';
 
 export interface Decade {
   firstYear: number;

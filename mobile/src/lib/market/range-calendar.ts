@@ -1,11 +1,11 @@
 import type { DateRange } from '@laneworth/core/auctions';
 import { type CalendarDate, toCalendarDate } from '@laneworth/core/calendar';
+import { chunkItems } from '@laneworth/core/collections';
 import { addMonths } from 'date-fns/addMonths';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { chunkItems } from '../collections';
 
 const DAYS_PER_WEEK = 7;
 

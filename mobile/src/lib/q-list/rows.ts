@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@laneworth/core/calendar';
+import { compareNames } from '@laneworth/core/collections';
 import { getSavedTotal, type Media, type QListItem, type Snapshot } from '@laneworth/core/q-list';
 import { formatVehicleName } from '@laneworth/core/vehicles';
-import { compareNames } from '../collections';
 import { TOKEN_ALIASES } from '../search/aliases';
 import { listOptionLabels } from './snapshots';
 

@@ -1,5 +1,5 @@
+import { listDistinct } from '@laneworth/core/collections';
 import type { Nameplate } from '@laneworth/core/vehicles';
-import { listDistinct } from '../collections';
 import { parseName } from './name-matching';
 
 export interface IndexedMake {

@@ -1,4 +1,4 @@
-import { listDistinct } from '../collections';
+import { listDistinct } from '@laneworth/core/collections';
 import { matchNames, tokenizeQuery } from './name-matching';
 
 /** Keeps the items in which every word of `query` matches one of the item's names. */

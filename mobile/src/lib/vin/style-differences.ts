@@ -1,5 +1,5 @@
+import { listDistinct } from '@laneworth/core/collections';
 import { BASE_SERIES, formatModelName, type StyleName } from '@laneworth/core/vehicles';
-import { listDistinct } from '../collections';
 
 export type StyleField = keyof StyleName;
 

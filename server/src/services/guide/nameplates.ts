@@ -1,4 +1,4 @@
-import { groupItems, rankByFrequency } from '@laneworth/core/sync';
+import { groupBy, rankByFrequency } from '@laneworth/core/collections';
 import type { Nameplate, NameWithYears, VehicleStyle } from '@laneworth/core/vehicles';
 
 /** `styles` must be in ascending order of year. */
@@ -45,7 +45,7 @@ export function buildNameplates(styles: readonly VehicleStyle[]): Nameplate[] {
   const sortedStyles = styles.toSorted(
     (left, right) => left.year - right.year || left.seriesRank - right.seriesRank,
   );
-  const groups = groupItems(sortedStyles, (style) => `${style.make}\n${style.model}`);
+  const groups = groupBy(sortedStyles, (style) => `${style.make}\n${style.model}`);
   const { compare } = new Intl.Collator('en-US', { numeric: true });
   return [...groups.values()]
     .map(buildNameplate)

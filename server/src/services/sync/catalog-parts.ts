@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
+import { groupBy } from '@laneworth/core/collections';
 import {
   encodeStylePart,
   encodeVinPart,
-  groupItems,
   groupPatternsByIndexKey,
   type JsonPartKind,
   type Part,
@@ -69,7 +69,7 @@ export async function rebuildVinPatternParts(
     .orderBy('key')
     .execute();
   // An index key ends with the year code, so a new model year changes one part.
-  const groupsByYearCode = groupItems(groupPatternsByIndexKey(patterns), ([indexKey]) =>
+  const groupsByYearCode = groupBy(groupPatternsByIndexKey(patterns), ([indexKey]) =>
     indexKey.slice(-1),
   );
   const parts: Part[] = [];

@@ -1,4 +1,5 @@
-import { FIGURE_COUNT, groupItems, NO_VALUE, rankByFrequency } from '@laneworth/core/sync';
+import { compareNames, groupBy, rankByFrequency } from '@laneworth/core/collections';
+import { FIGURE_COUNT, NO_VALUE } from '@laneworth/core/sync';
 import { getFigureIndex, WHOLESALE_AVERAGE } from '@laneworth/core/valuation';
 import type { VehicleClass } from '@laneworth/core/vehicles';
 import type { ModelSummary } from '../guide-types';
@@ -17,8 +18,6 @@ interface ModelStyle {
   bodyStyle: string;
   amount: number;
 }
-
-const modelCollator = new Intl.Collator('en-US', { numeric: true });
 
 function summarizeModel(styles: readonly [ModelStyle, ...ModelStyle[]]): ModelSummary {
   const amounts = styles.map((style) => style.amount).filter((amount) => amount !== NO_VALUE);
@@ -52,7 +51,7 @@ export async function listModels(
       amount: matrix[index * FIGURE_COUNT + WHOLESALE_AVERAGE_INDEX] ?? NO_VALUE,
     }))
     .sort((left, right) => left.styleNumber - right.styleNumber);
-  return [...groupItems(styles, (style) => style.model).values()]
+  return [...groupBy(styles, (style) => style.model).values()]
     .map(summarizeModel)
-    .sort((left, right) => modelCollator.compare(left.model, right.model));
+    .sort((left, right) => compareNames(left.model, right.model));
 }

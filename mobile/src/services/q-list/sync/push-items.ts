@@ -1,5 +1,5 @@
+import { chunkItems } from '@laneworth/core/collections';
 import { type ItemWrite, MAX_CHANGES_PER_PUSH, type WriteResult } from '@laneworth/core/q-list';
-import { chunkItems } from '../../../lib/collections';
 import { applyWriteResult, markSending } from '../../../lib/q-list/records';
 import type { QListApi } from '../../../ports/q-list-api';
 import type { ListContext } from '../list-context';
