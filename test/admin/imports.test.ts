@@ -149,6 +149,11 @@ describe('a download', () => {
     },
   );
 
+  it('of a sample database has a file name that starts with "sample"', async () => {
+    const { headers } = await admin.sendRequest('GET', '/exports/options');
+    expect(headers['content-disposition']).toContain('filename="sample-options-');
+  });
+
   it('of a sample database says so', async () => {
     const { body } = await admin.sendRequest('GET', '/exports/auction-sales');
     expect(body).toMatch(/^\ufeffSample values\r?\nsale_id,/);

@@ -22,6 +22,8 @@ export async function openDownload(
   db: Database,
   kind: ImportKind,
 ): Promise<{ fileName: string; content: Readable }> {
+  const { isSample } = await getCurrentManifest(db);
+
   async function* generateContent(): AsyncGenerator<string> {
     yield BYTE_ORDER_MARK;
     yield* exportLabelledFile(db, kind);
