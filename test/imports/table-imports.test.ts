@@ -131,6 +131,14 @@ describe("an operator's import", () => {
     expect(await getStyle('accord-ex')).toMatchObject({ number: 3, isRetired: true });
   });
 
+  it('restores its styles when it is loaded again after a roll-back', async () => {
+    const styles = [createStyle({ id: 'accord-ex', series: 'EX' })];
+    await publishTestGuide(database, { styles });
+    await rollBackNewest(database, 'styles');
+    await publishTestGuide(database, { styles });
+    expect((await getStyle('accord-ex')).isRetired).toBe(false);
+  });
+
   it('is exported with formulas escaped', async () => {
     await publishRows('options', 'f-150-xl,X,=1+1,-700,no,');
     expect(await exportRows(database, 'options')).toContain("f-150-xl,X,'=1+1,-700,no,");

@@ -32,6 +32,7 @@ async function refuseRepeatedKeys(
   );
 }
 
+/** A style that a roll-back retired counts as new, so that its file can publish it again. */
 async function copyAbsentFields(
   definition: TableDefinition,
   transaction: Database,
@@ -44,6 +45,7 @@ async function copyAbsentFields(
   await sql`
     update ${sql.id(stagingTable)} staged set ${joinAssignments(fields, 'published')}
     from ${sql.id(definition.table)} published where ${buildKeyCondition(definition)}
+      and publication_id not in (select id from publication where rolled_back_at is not null)
   `.execute(transaction);
 }
 
