@@ -114,6 +114,7 @@ describe('a value file is refused for', () => {
   it.each([
     ['05.01.2025', 'is ambiguous'],
     ['05-01-25', 'is ambiguous'],
+    ['25-01-05', 'is ambiguous. Write 2025-01-05 or 2005-01-25.'],
     ['13/1/2025', 'is not a date'],
     ['2025-02-30', 'is not a date'],
     ['5-Jan', 'is not a date'],

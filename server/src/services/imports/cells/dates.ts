@@ -19,11 +19,14 @@ const SERIAL_EPOCH = '1899-12-30';
 /** Makes date-fns read a two-digit year as 2000 to 2099. */
 const REFERENCE_DATE = new Date(2050, 0, 1);
 
+/** "27-01-05" cannot start with a month, but may start with a year or a day. */
+const YEAR_OR_DAY_FIRST = /^(1[3-9]|[2-9]\d)-\d\d-\d\d$/;
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
 const TIME_SUFFIX = /(T|,?\s+)\d\d?:\d\d(:\d\d(\.\d+)?)?\s*([ap]m)?\s*(Z|UTC|[+-]\d\d(:?\d\d)?)?$/i;
 
 const MONTH_FIRST_PATTERNS = ['M d yy', 'M d yyyy'];
 const DAY_FIRST_PATTERNS = ['d M yy', 'd M yyyy'];
+const SHORT_YEAR_FIRST_PATTERN = 'yy M d';
 const MONTH_NAME_PATTERNS = ['MMMM d yy', 'MMMM d yyyy', 'd MMMM yy', 'd MMMM yyyy'];
 
 /** The date-fns patterns that may apply once each separator in `text` is a space. */
@@ -32,12 +35,13 @@ function listPatterns(text: string): string[] {
   if (/^\d{4}\D/.test(text)) return ['yyyy M d', 'yyyy MMMM d'];
   if (!/\D(\d\d|\d{4})$/.test(text)) return [];
   if (/[a-z]{3}/i.test(text)) return MONTH_NAME_PATTERNS;
+  if (YEAR_OR_DAY_FIRST.test(text)) return [SHORT_YEAR_FIRST_PATTERN, ...DAY_FIRST_PATTERNS];
   return text.includes('/')
     ? MONTH_FIRST_PATTERNS
     : [...MONTH_FIRST_PATTERNS, ...DAY_FIRST_PATTERNS];
 }
 
-function listReadings(cellText: string): CalendarDate[] {
+function listCandidateDates(cellText: string): CalendarDate[] {
   if (cellText.length > MAX_DATE_TEXT_LENGTH) return [];
   const text = cellText.replace(/^'/, '').replace(WEEKDAY_PREFIX, '').replace(TIME_SUFFIX, '');
   if (/^\d{5}([.,]\d+)?$/.test(text)) return [addCalendarDays(SERIAL_EPOCH, parseInt(text, 10))];
@@ -51,7 +55,7 @@ function listReadings(cellText: string): CalendarDate[] {
 }
 
 function parseDate(text: string): CalendarDate {
-  const [date, otherDate] = listReadings(text);
+  const [date, otherDate] = listCandidateDates(text);
   if (!date) throw new CellError(text, 'is not a date. Write YYYY-MM-DD, or month/day/year.');
   if (otherDate) throw new CellError(text, `is ambiguous. Write ${date} or ${otherDate}.`);
   if (date < MIN_DATE) throw new CellError(text, `is before ${MIN_DATE}.`);
