@@ -149,6 +149,7 @@ describe('a value file is refused for', () => {
     ['a missing column', CLEAN.replace('retail_avg', 'retail'), 1, 'retail_avg', 'lacks'],
     ['a repeated column', CLEAN.replace('\n', ',Retail Avg\n'), 1, 'retail_avg', 'twice'],
     ['an empty style id', CLEAN.replace('style-b', ''), 3, 'style_id', 'empty'],
+    ['a row above the header', `${ROW_A}\n${HEADER}\n${ROW_B}\n`, 1, null, 'Move line 2'],
     ['no rows', `${HEADER}\n`, 1, null, 'no rows'],
     ['no content', '', null, null, 'empty'],
     ['no header', `${ROW_A}\n`, null, null, 'No header'],

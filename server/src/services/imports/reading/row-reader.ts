@@ -43,7 +43,7 @@ function isDataRecord({ cells }: SourceRecord, header: SourceRecord): boolean {
 
 export function createRowReader(
   format: FileFormat,
-  { header, batches }: SourceTable,
+  { recordsAboveHeader, header, batches }: SourceTable,
   context: ReadContext,
 ): RowReader {
   const { cellIndexes, ignoredColumns } = matchHeader(format.columns, header);
@@ -101,7 +101,19 @@ export function createRowReader(
     return row;
   }
 
+  /** Titles are skipped, but a sheet that was sorted along with its header has data there. */
+  function refuseRowsAboveHeader(): void {
+    const dataRecord = recordsAboveHeader.find((record) => parseRecord(record) !== null);
+    if (dataRecord) {
+      const cause = `The row is above the header. Move line ${header.line} to the top.`;
+      throw createFileError(cause, dataRecord.line);
+    }
+    // Discards the problems of parsing the titles as rows.
+    problems.length = 0;
+  }
+
   async function* readBatches(): AsyncGenerator<ImportRow[]> {
+    refuseRowsAboveHeader();
     const maxRowCount = MAX_IMPORT_ROWS[format.kind];
     let rowCount = 0;
     for await (const batch of batches) {

@@ -18,6 +18,7 @@ const RECORDS_PER_BATCH = 2000;
 
 /** Cells as text, before any of them is interpreted. */
 export interface SourceTable {
+  recordsAboveHeader: readonly SourceRecord[];
   header: SourceRecord;
   batches: AsyncIterable<SourceRecord[]>;
 }
@@ -58,14 +59,16 @@ export async function openCsvTable(
     throw createFileError('The file is not UTF-8 text. Save it as CSV UTF-8.');
   }
   const { header, delimiter } = findHeader(firstChunk, columns);
+  const parseChunk = createRecordParser(delimiter);
+  const firstRecords = parseChunk(firstChunk);
+  const recordsAboveHeader = firstRecords.filter((record) => record.line < header.line);
 
   async function* readBatches(): AsyncGenerator<SourceRecord[]> {
-    const parseChunk = createRecordParser(delimiter);
-    yield parseChunk(firstChunk).filter((record) => record.line > header.line);
+    yield firstRecords.filter((record) => record.line > header.line);
     for await (const chunk of chunks) yield parseChunk(chunk);
   }
 
-  return { header, batches: readBatches() };
+  return { recordsAboveHeader, header, batches: readBatches() };
 }
 
 /** For rows that a program makes. They pass the same checks as the rows of a file. */
@@ -87,5 +90,9 @@ export function createSourceTable(
     yield batch;
   }
 
-  return { header: { line: 1, cells: columnNames, hasQuoteError: false }, batches: readBatches() };
+  return {
+    recordsAboveHeader: [],
+    header: { line: 1, cells: columnNames, hasQuoteError: false },
+    batches: readBatches(),
+  };
 }
