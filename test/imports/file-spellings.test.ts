@@ -37,6 +37,10 @@ describe('a value file reads the same with', () => {
     ['title rows', `Daily values, January\nValue date,1/5/2025\n\n${CLEAN}`],
     ['empty rows', `${HEADER}\n\n${ROW_A}\n , ,\n${ROW_B}\n,,,,,,,,,,,,\n`],
     ['a row of totals', `${CLEAN}Total,,25500\n`],
+    [
+      '"Total" in an extra first column',
+      `note,${HEADER}\nTotal,${ROW_A}\n,${ROW_B}\nTotal,,,25500`,
+    ],
     ['upper case', CLEAN.toUpperCase()],
     [
       'spelled-out names',

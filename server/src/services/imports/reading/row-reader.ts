@@ -32,13 +32,21 @@ function isBlank(text: string): boolean {
   return text.trim() === '';
 }
 
-/** Joined files repeat their header, and a spreadsheet may add a row of totals. */
-function isDataRecord({ cells }: SourceRecord, header: SourceRecord): boolean {
-  const isHeader =
+/** Concatenated files repeat their header. */
+function isRepeatedHeader({ cells }: SourceRecord, header: SourceRecord): boolean {
+  return (
     cells.length === header.cells.length &&
-    cells.every((text, index) => text === header.cells[index]);
+    cells.every((text, index) => text === header.cells[index])
+  );
+}
+
+/** A record with a complete key is data, even if it starts with a remark such as "Total". */
+function isBlankOrTotals({ cells }: SourceRecord, keyIndexes: readonly number[]): boolean {
   const firstText = cells.find((text) => !isBlank(text));
-  return !isHeader && firstText !== undefined && !TOTAL_LABEL.test(firstText);
+  if (firstText === undefined) return true;
+  if (!TOTAL_LABEL.test(firstText)) return false;
+  const keyCells = keyIndexes.map((index) => cells[index] ?? '');
+  return keyCells.some((text) => isBlank(text) || TOTAL_LABEL.test(text));
 }
 
 export function createRowReader(
@@ -49,6 +57,7 @@ export function createRowReader(
   const { cellIndexes, ignoredColumns } = matchHeader(format.columns, header);
   const minCellCount = Math.max(...cellIndexes) + 1;
   const maxCellCount = header.cells.findLastIndex((name) => !isBlank(name)) + 1;
+  const keyIndexes = cellIndexes.filter((_, index) => format.columns[index]?.isKey);
   const deleteIndex = format.columns.indexOf(DELETE_COLUMN);
   const findRowProblem = format.createRowCheck?.();
   const problems: ImportProblem[] = [];
@@ -117,7 +126,9 @@ export function createRowReader(
     const maxRowCount = MAX_IMPORT_ROWS[format.kind];
     let rowCount = 0;
     for await (const batch of batches) {
-      const records = batch.filter((record) => isDataRecord(record, header));
+      const records = batch.filter(
+        (record) => !isRepeatedHeader(record, header) && !isBlankOrTotals(record, keyIndexes),
+      );
       rowCount += records.length;
       if (rowCount > maxRowCount) {
         throw createFileError(`The file has more than ${formatInteger(maxRowCount)} rows.`);
