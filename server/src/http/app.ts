@@ -8,6 +8,7 @@ import { ROUTERS } from '../routers';
 import { registerAccessControl } from './access';
 import { backOfficePages, findBackOfficeBuild } from './back-office-pages';
 import { registerErrorHandlers } from './error-handler';
+import { IDLE_TIMEOUT_MS } from './idle-timeout';
 import { createLoggerOptions } from './logging';
 import { registerOpenApi } from './openapi';
 import { registerSecurityHeaders } from './security-headers';
@@ -26,6 +27,7 @@ export async function buildApp(
     genReqId: () => randomUUID(),
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     bodyLimit: MAX_JSON_BODY_BYTES,
+    connectionTimeout: IDLE_TIMEOUT_MS,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

@@ -1,4 +1,5 @@
 import { ADMIN_API_PATH } from '@laneworth/core/admin';
+import { exemptHandlerFromIdleTimeout } from '../../http/idle-timeout';
 import type { Router } from '../../http/router';
 import { adminAuthRouter } from './auth';
 import { downloadsRouter } from './downloads';
@@ -21,6 +22,7 @@ export const adminRouter: Router = async (app, { context }) => {
   app.addHook('onRoute', (route) => {
     route.config = { access: 'admin', ...route.config };
   });
+  app.addHook('onRequest', exemptHandlerFromIdleTimeout);
   for (const router of ADMIN_ROUTERS) {
     await app.register(router, { context, prefix: ADMIN_API_PATH });
   }
