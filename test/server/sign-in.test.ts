@@ -88,6 +88,15 @@ describe('rate limits', () => {
     }
     expect(statusCodes).toEqual([204, 204, 429]);
   });
+
+  it('count an IPv6 /64 subnet as one client', async () => {
+    const second = await startSecondServer({ SIGN_IN_LIMIT_PER_CLIENT: '1' });
+    const statusCodes = [];
+    for (const clientIp of ['2001:db8:0:1::1', '2001:db8:0:1::2', '2001:db8:0:2::1']) {
+      statusCodes.push((await postCodeRequest(createEmail(), second, clientIp)).statusCode);
+    }
+    expect(statusCodes).toEqual([204, 429, 204]);
+  });
 });
 
 describe('a session token', () => {

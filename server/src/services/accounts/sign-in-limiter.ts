@@ -1,3 +1,4 @@
+import { getIP } from 'better-auth/api';
 import type pg from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import type { Settings } from '../../settings';
@@ -13,7 +14,12 @@ export interface SignInLimiter {
   countCodeAttempt: LimitCheck;
 }
 
-/** The counters live in PostgreSQL, so that all server processes share them. */
+/** An IPv6 client can use any address of its /64 subnet, which `getIP` reduces to the prefix. */
+function getClientKey(clientIp: string): string {
+  return getIP(new Headers({ 'x-forwarded-for': clientIp }), {}) ?? clientIp;
+}
+
+/** The counters are stored in PostgreSQL, so that all server processes share them. */
 export function createSignInLimiter(pool: pg.Pool, settings: Settings): SignInLimiter {
   function createLimiter(keyPrefix: string, points: number): RateLimiterPostgres {
     return new RateLimiterPostgres({
@@ -37,7 +43,7 @@ export function createSignInLimiter(pool: pg.Pool, settings: Settings): SignInLi
       settings.SIGN_IN_LIMIT_PER_ADDRESS * multiplier,
     );
     return async (email, clientIp) => {
-      await enforceRateLimit(clientLimiter, clientIp);
+      await enforceRateLimit(clientLimiter, getClientKey(clientIp));
       await enforceRateLimit(addressLimiter, email);
     };
   }
