@@ -2,11 +2,13 @@ import { importPreviewSchema } from '@laneworth/core/imports';
 import { connectDatabase } from '@laneworth/server/db/connection';
 import { getGuideSummary } from '@laneworth/server/services/guide/guide-summary';
 import {
+  discardStagedImport,
   listPublications,
   publishImport,
   rollBackPublication,
 } from '@laneworth/server/services/imports/index';
 import { getCurrentVersion } from '@laneworth/server/services/sync/versions';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import {
   ACCORD,
@@ -40,6 +42,14 @@ beforeEach(async () => {
   await resetGuide(database);
   await publishTestGuide(database);
 });
+
+async function waitForBlockedQueries(expectedCount: number) {
+  const query =
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+  await expect
+    .poll(async () => (await database.pool.query(query)).rowCount, { timeout: 20_000 })
+    .toBe(expectedCount);
+}
 
 const createFullDay = (accordAverage: number) => [
   createValueRow(ACCORD.id, 0, accordAverage),
@@ -171,6 +181,21 @@ describe('publishing', () => {
     ];
     const results = await Promise.allSettled(previews.map(({ id }) => publishStaged(id)));
     expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  });
+
+  it('finishes if another administrator discards the preview meanwhile', async () => {
+    const { db } = database;
+    const { id } = await stageCsv(database, 'values', formatValueCsv(createFullDay(10_100)));
+    const requests = await db.transaction().execute(async (transaction) => {
+      await sql`lock table publication`.execute(transaction);
+      const publishing = publishImport(db, id, { actor: TEST_ACTOR, isConfirmed: true });
+      await waitForBlockedQueries(1);
+      const discarding = discardStagedImport(db, id);
+      await waitForBlockedQueries(2);
+      return [publishing, discarding];
+    });
+    const [publication] = await Promise.all(requests);
+    expect(publication).toMatchObject({ rowCount: 3 });
   });
 
   it('records an audit event', async () => {

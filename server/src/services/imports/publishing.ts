@@ -92,7 +92,8 @@ export async function publishImport(
     throw new ApiError('conflict', 'This file needs confirming. Nothing was published.');
   }
   return runWithPublicationLock(db, preview.kind, async (transaction) => {
-    // Another administrator may have published it during the wait for the lock.
+    await sql`select from staged_import where id = ${importId} for update`.execute(transaction);
+    // Another administrator may have published or discarded it during the wait for the locks.
     const stagedImport = await getStagedImport(transaction, importId);
     await requireCurrentPreview(transaction, stagedImport);
     const publication = preview.hasChanges

@@ -27,10 +27,13 @@ export function getStagingTable(importId: number): string {
   return `staged_rows_${importId}`;
 }
 
-/** Does nothing if `importId` is not staged. */
+/** Does nothing if `importId` is not staged, and waits for a publication of it to finish. */
 export async function discardStagedImport(db: Database, importId: number): Promise<void> {
-  await sql`drop table if exists ${sql.id(getStagingTable(importId))}`.execute(db);
-  await db.deleteFrom('stagedImport').where('id', '=', importId).execute();
+  // The statements of one query are atomic.
+  await sql`
+    delete from staged_import where id = ${sql.lit(importId)};
+    drop table if exists ${sql.id(getStagingTable(importId))}
+  `.execute(db);
 }
 
 async function discardExpiredImports(db: Database): Promise<void> {
