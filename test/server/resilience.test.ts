@@ -40,6 +40,13 @@ it('refuses an unknown content type', async () => {
   );
 });
 
+it('refuses a large invalid body without listing its issues', async () => {
+  const { headers } = await createTestUser(server.context);
+  const body = { writes: Array(20_000).fill({}) };
+  const response = await server.app.inject({ method: 'POST', url: '/qlist', headers, body });
+  expect(response.json().message).toBe('The body does not match its schema in /openapi.json.');
+});
+
 it('names the invalid field', async () => {
   expect((await postProfile({ ...REGISTRATION, state: 'ZZ' })).json().message).toContain('state');
 });

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { ServerContext } from '../context';
 import { ROUTERS } from '../routers';
 import { registerAccessControl } from './access';
@@ -12,6 +11,7 @@ import { IDLE_TIMEOUT_MS } from './idle-timeout';
 import { createLoggerOptions } from './logging';
 import { registerOpenApi } from './openapi';
 import { registerSecurityHeaders } from './security-headers';
+import { registerValidation } from './validation';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 const PREFLIGHT_CACHE_SECONDS = 7200;
@@ -29,9 +29,8 @@ export async function buildApp(
     bodyLimit: MAX_JSON_BODY_BYTES,
     connectionTimeout: IDLE_TIMEOUT_MS,
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
 
+  registerValidation(app);
   await registerSecurityHeaders(app, settings);
   await app.register(cookie);
   await app.register(cors, {
