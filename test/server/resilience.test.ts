@@ -34,6 +34,16 @@ it.each([
   });
 });
 
+it.each([
+  ['a malformed URL', '/sync/parts/%zz'],
+  ['an overlong path parameter', `/sync/parts/${'a'.repeat(500)}`],
+])("refuses %s with the API's error body", async (_, url) => {
+  expect((await server.app.inject({ url })).json()).toMatchObject({
+    service: 'laneworth',
+    code: 'invalid_request',
+  });
+});
+
 it('refuses an unknown content type', async () => {
   expect((await postProfile('<profile/>', 'application/xml')).json().code).toBe(
     'unsupported_media_type',

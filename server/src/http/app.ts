@@ -6,7 +6,7 @@ import type { ServerContext } from '../context';
 import { ROUTERS } from '../routers';
 import { registerAccessControl } from './access';
 import { backOfficePages, findBackOfficeBuild } from './back-office-pages';
-import { registerErrorHandlers } from './error-handler';
+import { registerErrorHandlers, sendError } from './error-handler';
 import { IDLE_TIMEOUT_MS } from './idle-timeout';
 import { createLoggerOptions } from './logging';
 import { registerOpenApi } from './openapi';
@@ -28,6 +28,7 @@ export async function buildApp(
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     bodyLimit: MAX_JSON_BODY_BYTES,
     connectionTimeout: IDLE_TIMEOUT_MS,
+    frameworkErrors: sendError,
   });
 
   registerValidation(app);

@@ -1,5 +1,5 @@
 import { ApiError, type ErrorBody } from '@laneworth/core/errors';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
@@ -14,14 +14,19 @@ export function createErrorBody({ code, message }: ApiError, requestId: string):
   return { service: 'laneworth', code, message, requestId };
 }
 
-export function registerErrorHandlers(app: FastifyInstance): void {
-  app.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
-    const apiError = toApiError(error);
-    if (apiError.statusCode >= 500) request.log.error({ err: error }, 'request failed');
-    if ('retryAfterSeconds' in error) reply.header('retry-after', error.retryAfterSeconds);
-    return reply.status(apiError.statusCode).send(createErrorBody(apiError, request.id));
-  });
+export function sendError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const apiError = toApiError(error);
+  if (apiError.statusCode >= 500) request.log.error({ err: error }, 'request failed');
+  if ('retryAfterSeconds' in error) reply.header('retry-after', error.retryAfterSeconds);
+  return reply.status(apiError.statusCode).send(createErrorBody(apiError, request.id));
+}
 
+export function registerErrorHandlers(app: FastifyInstance): void {
+  app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'No route matches this method and path.');
   });
