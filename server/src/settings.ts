@@ -1,8 +1,28 @@
+import { accessSync, constants, statSync } from 'node:fs';
 import { VIN_PLACEHOLDER } from '@laneworth/core/history-reports';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_DISTINCT_SECRET_CHARACTERS = 12;
+
+function isWritableDirectory(directory: string): boolean {
+  try {
+    accessSync(directory, constants.W_OK);
+    return statSync(directory).isDirectory();
+  } catch {
+    return false;
+  }
+}
+
+/** Node treats an unknown `TZ` as UTC. A leading colon names a file instead of a zone. */
+function isTimeZone(timeZone: string): boolean {
+  try {
+    Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return timeZone.startsWith(':');
+  }
+}
 
 export const databaseUrlSchema = z.url({
   protocol: /^postgres(ql)?$/,
@@ -57,6 +77,14 @@ const mailSettingsSchema = z.object({
   MAIL_FROM: z.string('is required').includes('@', 'must hold an email address'),
 });
 
+const productionSettingsSchema = settingsSchema.extend({
+  ...mailSettingsSchema.shape,
+  MEDIA_DIRECTORY: z
+    .string('is required')
+    .refine(isWritableDirectory, 'must be a writable directory'),
+  TZ: z.string().refine(isTimeZone, 'must be a time zone, such as America/Chicago').optional(),
+});
+
 export type Settings = z.infer<typeof settingsSchema>;
 export type MailSettings = z.infer<typeof mailSettingsSchema>;
 type Environment = Record<string, string | undefined>;
@@ -64,10 +92,7 @@ type Environment = Record<string, string | undefined>;
 export class SettingsError extends Error {}
 
 /** The error names each invalid variable, and never its value. */
-export function parseEnvironment<Parsed>(
-  schema: z.ZodType<Parsed>,
-  environment: Environment,
-): Parsed {
+function parseEnvironment<Parsed>(schema: z.ZodType<Parsed>, environment: Environment): Parsed {
   const result = schema.safeParse(environment);
   if (result.success) return result.data;
   const causes = result.error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`);
@@ -80,5 +105,10 @@ export function parseSettings(environment: Environment): Settings {
 }
 
 export function parseProductionSettings(environment: Environment): Settings & MailSettings {
-  return parseEnvironment(settingsSchema.extend(mailSettingsSchema.shape), environment);
+  return parseEnvironment(productionSettingsSchema, environment);
+}
+
+export function parseCommandSettings(environment: Environment): Pick<Settings, 'DATABASE_URL'> {
+  const schema = productionSettingsSchema.pick({ DATABASE_URL: true, TZ: true });
+  return parseEnvironment(schema, environment);
 }
