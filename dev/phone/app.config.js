@@ -8,6 +8,7 @@ const config = JSON.parse(
 module.exports = {
   ...config,
   name: 'Laneworth Dev',
+  scheme: `${config.scheme}-dev`,
   ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
   android: { ...config.android, package: `${config.android.package}.dev` },
 };
