@@ -1,4 +1,5 @@
 import { CameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CaptureViewProps } from '../../ports/media';
@@ -15,6 +16,8 @@ export function CaptureView({
   onReady,
   onError,
 }: CaptureViewProps): ReactNode {
+  // expo-camera does not prevent the screen lock, which would end a recording.
+  useKeepAwake();
   const cameraRef = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
     takePhoto: async () => requireUri(await cameraRef.current?.takePictureAsync()),

@@ -18,6 +18,12 @@ function requireFreeSpace(): void {
     throw new UserFacingError(commonText.storageFullError);
 }
 
+/** On iOS `getVideoMetaData` never settles without a video track, which would block the import queue. */
+async function requireVideoTrack(sourceUri: string): Promise<void> {
+  const frame = await getThumbnailAsync(sourceUri);
+  await documentFiles.deleteTemporaryFile(frame.uri);
+}
+
 /** Writes pixels only, upright. The compressor would copy the EXIF location, and enlarge a small photo. */
 async function encodeJpeg(sourceUri: string, variant: MediaVariant): Promise<TemporaryFile> {
   const context = ImageManipulator.manipulate(sourceUri);
@@ -63,5 +69,8 @@ export const nativeEncoder: MediaEncoder = {
     await documentFiles.deleteTemporaryFile(frame.uri);
     return { contentType: 'video/mp4', original, thumbnail };
   },
-  getVideoSeconds: async (sourceUri) => (await getVideoMetaData(sourceUri)).duration,
+  async getVideoSeconds(sourceUri) {
+    await requireVideoTrack(sourceUri);
+    return (await getVideoMetaData(sourceUri)).duration;
+  },
 };

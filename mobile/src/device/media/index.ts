@@ -8,6 +8,12 @@ import { CaptureView } from './CaptureView';
 import { nativeEncoder } from './encoder';
 import { documentFiles } from './files';
 
+/**
+ * On iOS the picker can resolve while its dismissal is still animating, and emits no event at the end.
+ * A `Modal` under it that unmounts by then is not dismissed, and blocks all touches.
+ */
+const PICKER_DISMISSAL_MS = 700;
+
 export const nativeMedia: MediaAdapters = {
   files: documentFiles,
   encoder: nativeEncoder,
@@ -28,6 +34,7 @@ export const nativeMedia: MediaAdapters = {
       orderedSelection: true,
       shouldDownloadFromNetwork: true,
     });
+    await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
     return assets?.map(({ uri }) => uri) ?? [];
   },
   async shareCsv({ name, content }) {

@@ -52,6 +52,11 @@ function SavedList({ rows }: { rows: readonly QListRow[] }): ReactNode {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [sortOrder, deferredQuery]);
 
+  function shareRows(): void {
+    // Android rejects a share request while another is pending.
+    if (!sharing.isPending) sharing.mutate(selectedRows.length > 0 ? selectedRows : visibleRows);
+  }
+
   function finishDeletion(): void {
     setRowsToDelete(null);
     endSelection();
@@ -72,7 +77,7 @@ function SavedList({ rows }: { rows: readonly QListRow[] }): ReactNode {
               icon="share-outline"
               tone="accent"
               label={qListText.share}
-              onPress={() => sharing.mutate(selectedRows.length > 0 ? selectedRows : visibleRows)}
+              onPress={shareRows}
             />
           )}
           <Button

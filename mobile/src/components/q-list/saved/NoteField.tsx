@@ -13,6 +13,8 @@ export function NoteField({ item }: { item: QListItem }): ReactNode {
     <>
       <TextField
         multiline
+        // iOS scrolls the page to the caret only if the field does not scroll itself.
+        scrollEnabled={false}
         label={savedText.note}
         placeholder={savedText.notePlaceholder}
         hint={savedText.formatNoteHint(text.length)}
