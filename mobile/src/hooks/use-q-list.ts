@@ -14,6 +14,7 @@ import { useStore } from 'zustand';
 import { qListText } from '../i18n/q-list';
 import { formatQListCsv } from '../lib/q-list/csv';
 import type { ItemSummary, QListRow } from '../lib/q-list/rows';
+import { hasCurrentValues } from '../lib/q-list/snapshots';
 import {
   createNoteDraft,
   type NoteDraft,
@@ -61,8 +62,11 @@ export function useTodayTotal({
   isSample,
 }: ItemSummary): number | null {
   const { data: entry } = useGuideEntry(styleId);
-  const isComparable = useGuideStatus()?.isSample === isSample;
-  return entry && isComparable ? calculateMatrix(entry, inputs, figureKey).total : null;
+  const guideStatus = useGuideStatus();
+  if (!entry || guideStatus?.isSample !== isSample) return null;
+  return hasCurrentValues(entry, guideStatus.valueDate)
+    ? calculateMatrix(entry, inputs, figureKey).total
+    : null;
 }
 
 export function useNoteDraft(item: QListItem): NoteDraft & NoteDraftState {

@@ -4,7 +4,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { commonText } from '../i18n/common';
 import { revalueText } from '../i18n/q-list';
 import { ConnectionError, UserFacingError } from '../lib/errors';
-import { createSnapshotDraft, type SnapshotDraft } from '../lib/q-list/snapshots';
+import { createSnapshotDraft, hasCurrentValues, type SnapshotDraft } from '../lib/q-list/snapshots';
 import { useAppServices, useUserServices } from './use-services';
 
 /** Syncs the guide, on cellular too, and values the snapshot's inputs again. It saves nothing. */
@@ -23,7 +23,8 @@ export function useRevaluation({
     if (errorMessage === commonText.connectionError) throw new ConnectionError('guide sync failed');
     if (errorMessage !== null) throw new UserFacingError(errorMessage);
     const [entry] = await guide.getEntries([styleId]);
-    if (!guideStatus || !entry?.valueDate) throw new UserFacingError(revalueText.unlisted);
+    if (!guideStatus || !entry || !hasCurrentValues(entry, guideStatus.valueDate))
+      throw new UserFacingError(revalueText.unlisted);
     const valuation = calculateValuation(entry, inputs);
     return createSnapshotDraft(entry.style, { inputs, valuation, figureKey }, guideStatus);
   }

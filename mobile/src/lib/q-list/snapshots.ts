@@ -1,8 +1,18 @@
+import { type CalendarDate, isStale } from '@laneworth/core/calendar';
 import { type QListItem, savedVehicleSchema, type Snapshot } from '@laneworth/core/q-list';
+import type { GuideEntry } from '@laneworth/core/valuation';
 import type { VehicleStyle } from '@laneworth/core/vehicles';
 
 /** A snapshot that has not been saved yet. */
 export type SnapshotDraft = Omit<Snapshot, 'id' | 'savedAt'>;
+
+/** False for a style that recent value files omit: its last figures must not be labeled as today's. */
+export function hasCurrentValues(
+  { valueDate }: Pick<GuideEntry, 'valueDate'>,
+  guideValueDate: CalendarDate | null,
+): boolean {
+  return valueDate !== null && guideValueDate !== null && !isStale(valueDate, guideValueDate);
+}
 
 export function createSnapshotDraft(
   style: VehicleStyle,
