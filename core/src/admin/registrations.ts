@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { PROFILE_STATUSES, profileSchema, type ProfileStatus } from '../accounts';
 import { pageQuerySchema } from './paging';
+import { toSingleLine } from './single-line';
 
 const MAX_REASON_LENGTH = 500;
 
@@ -48,7 +49,7 @@ export const registrationPageSchema = z.object({
 
 const rejectReasonSchema = z
   .string('Tell the dealer why.')
-  .overwrite((text) => text.replace(/[\s\p{Control}]+/gu, ' ').trim())
+  .overwrite(toSingleLine)
   .min(1, 'Tell the dealer why.')
   .max(MAX_REASON_LENGTH, `Use at most ${MAX_REASON_LENGTH} characters.`);
 
@@ -57,7 +58,7 @@ export const decisionSchema = z.discriminatedUnion('action', [
   z.object({ action: z.enum(REVIEW_ACTIONS).exclude(['reject']), revision: z.string() }),
 ]);
 
-/** The decision stands even if `isEmailSent` is false. */
+/** The decision is committed even if `isEmailSent` is false. */
 export const decisionResultSchema = z.object({ isEmailSent: z.boolean() });
 
 export type DealerRegistration = z.infer<typeof dealerRegistrationSchema>;

@@ -1,3 +1,4 @@
+import { getOrCreate } from '../collections';
 import type { JsonPartKind } from './manifest';
 
 export interface JsonPart<Row> {
@@ -6,7 +7,7 @@ export interface JsonPart<Row> {
 }
 
 /** Collects the distinct items of a part, so that its rows can refer to them by index. */
-export interface Interner<Item> {
+interface Interner<Item> {
   items: Item[];
   getIndex: (item: Item) => number;
 }
@@ -16,12 +17,6 @@ export function createInterner<Item>(): Interner<Item> {
   const indexes = new Map<string, number>();
   return {
     items,
-    getIndex(item) {
-      const key = JSON.stringify(item);
-      const index = indexes.get(key);
-      if (index !== undefined) return index;
-      indexes.set(key, items.length);
-      return items.push(item) - 1;
-    },
+    getIndex: (item) => getOrCreate(indexes, JSON.stringify(item), () => items.push(item) - 1),
   };
 }

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { getOrCreate, groupBy } from '../collections';
 import { getPatternIndexKeys } from '../vin';
 import { createInterner, type JsonPart } from './json-part';
 
@@ -16,9 +16,9 @@ export interface NumberedPattern {
  */
 export type VinRule = [keys: string[], styleNumbers: number[]];
 
-export type VinGroup = [indexKey: string, patterns: NumberedPattern[]];
+type VinGroup = [indexKey: string, patterns: NumberedPattern[]];
 
-export interface VinPart extends JsonPart<[indexKey: string, ruleIndexes: number[]]> {
+interface VinPart extends JsonPart<[indexKey: string, ruleIndexes: number[]]> {
   rules: VinRule[];
 }
 
@@ -27,9 +27,7 @@ export function groupPatternsByIndexKey(patterns: readonly NumberedPattern[]): V
   const groups = new Map<string, NumberedPattern[]>();
   for (const pattern of patterns) {
     for (const indexKey of getPatternIndexKeys(pattern.key)) {
-      const group = groups.get(indexKey);
-      if (group) group.push(pattern);
-      else groups.set(indexKey, [pattern]);
+      getOrCreate(groups, indexKey, () => []).push(pattern);
     }
   }
   return [...groups].sort(([left], [right]) => (left < right ? -1 : 1));

@@ -1,4 +1,4 @@
-import { groupBy, rankByFrequency } from '@laneworth/core/collections';
+import { compareNames, groupBy, listDistinct, rankByFrequency } from '@laneworth/core/collections';
 import type { Nameplate, NameWithYears, VehicleStyle } from '@laneworth/core/vehicles';
 
 /** `styles` must be in ascending order of year. */
@@ -17,7 +17,7 @@ function listNamesWithYears(
 
 function buildNameplate(styles: readonly [VehicleStyle, ...VehicleStyle[]]): Nameplate {
   const [firstStyle] = styles;
-  const years = [...new Set(styles.map((style) => style.year))];
+  const years = listDistinct(styles.map((style) => style.year));
   const newestStyles = styles.filter((style) => style.year === years.at(-1));
   const [vehicleClass = firstStyle.class] = rankByFrequency(newestStyles, (style) => style.class);
   const [bodyStyle = firstStyle.bodyStyle] = rankByFrequency(
@@ -46,8 +46,9 @@ export function buildNameplates(styles: readonly VehicleStyle[]): Nameplate[] {
     (left, right) => left.year - right.year || left.seriesRank - right.seriesRank,
   );
   const groups = groupBy(sortedStyles, (style) => `${style.make}\n${style.model}`);
-  const { compare } = new Intl.Collator('en-US', { numeric: true });
   return [...groups.values()]
     .map(buildNameplate)
-    .sort((left, right) => compare(left.make, right.make) || compare(left.model, right.model));
+    .sort(
+      (left, right) => compareNames(left.make, right.make) || compareNames(left.model, right.model),
+    );
 }

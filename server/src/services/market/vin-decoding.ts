@@ -1,10 +1,10 @@
-import { createVinDecoder, type VinDecoder } from '@laneworth/catalog';
+import { createVinDecoder } from '@laneworth/catalog';
+import { computeOnce } from '@laneworth/core/collections';
 import type { DecodedVin } from '@laneworth/core/vin';
 
-let decoder: VinDecoder | undefined;
+const getDecoder = computeOnce(createVinDecoder);
 
 /** The first call in a process loads the built-in catalog and the vPIC extract. */
 export function decodeVin(vin: string): DecodedVin {
-  decoder ??= createVinDecoder();
-  return decoder(vin);
+  return getDecoder()(vin);
 }

@@ -1,4 +1,5 @@
 import { getRegionName, STATE_CODES } from '@laneworth/core/regions';
+import { MAX_OPTION_CODE_LENGTH } from '@laneworth/core/valuation';
 import { createNumberParser } from '../cells/numbers';
 import { createChoiceParser, createCodeParser, createTextParser, parseFlag } from '../cells/text';
 import { DELETE_COLUMN, type FileFormat } from './format';
@@ -10,7 +11,6 @@ import {
 } from './shared-columns';
 
 const MAX_CENTS_PER_MILE = 100_000;
-const MAX_OPTION_CODE_LENGTH = 40;
 const MAX_OPTION_LABEL_LENGTH = 80;
 const MAX_STATE_PERCENT = 50;
 

@@ -1,3 +1,4 @@
+import { UPLOAD_TOO_LARGE_MESSAGE } from '@laneworth/core/admin';
 import { formatInteger } from '@laneworth/core/format';
 import { MAX_IMPORT_BYTES } from '@laneworth/core/imports';
 import Papa from 'papaparse';
@@ -30,7 +31,7 @@ export async function* decodeChunks(source: ByteSource): AsyncGenerator<TextChun
   for (let next = await iterator.next(); !next.done; next = await iterator.next()) {
     byteCount += next.value.length;
     if (byteCount > MAX_IMPORT_BYTES) {
-      throw createFileError(`The file is larger than ${MAX_IMPORT_BYTES / 1024 ** 3} GB.`);
+      throw createFileError(UPLOAD_TOO_LARGE_MESSAGE);
     }
     for (let offset = 0; offset < next.value.length; offset += CHUNK_BYTES) {
       text += decoder.decode(next.value.subarray(offset, offset + CHUNK_BYTES), { stream: true });
