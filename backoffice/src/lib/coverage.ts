@@ -1,7 +1,7 @@
 import type { GuideSummary } from '@laneworth/core/imports';
 import { VEHICLE_CLASSES, type VehicleClass } from '@laneworth/core/vehicles';
 
-export type CoverageSeries = VehicleClass | 'unvalued';
+type CoverageSeries = VehicleClass | 'unvalued';
 
 export const COVERAGE_SERIES: readonly CoverageSeries[] = [...VEHICLE_CLASSES, 'unvalued'];
 
@@ -14,7 +14,7 @@ export const SERIES_LABELS: Record<CoverageSeries, string> = {
 
 const MAX_AXIS_INTERVALS = 5;
 
-export interface CoverageTotals {
+interface CoverageTotals {
   styleCount: number;
   /** The valued styles of each class, and the unvalued styles of all classes. */
   counts: Record<CoverageSeries, number>;

@@ -4,7 +4,7 @@ import type { StyleName } from '../vehicles';
 import { auctionSaleSchema } from './auction-sale';
 
 export const DEFAULT_SALE_PAGE_SIZE = 50;
-export const MAX_SALE_PAGE_SIZE = 200;
+const MAX_SALE_PAGE_SIZE = 200;
 export const MAX_SUMMARY_SALE_COUNT = 100_000;
 
 const MAX_PARAMETER_LENGTH = 300;
@@ -15,7 +15,7 @@ export interface DateRange {
   to?: CalendarDate;
 }
 
-export const saleParameterSchema = z
+const saleParameterSchema = z
   .string()
   .min(1)
   .max(MAX_PARAMETER_LENGTH)

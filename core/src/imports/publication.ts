@@ -13,7 +13,7 @@ export const publicationSchema = z.object({
   publishedAt: z.iso.datetime(),
   rolledBackBy: z.string().nullable(),
   rolledBackAt: z.iso.datetime().nullable(),
-  /** It is the newest of its kind that still stands, and within the retention period. */
+  /** It is the newest of its kind that is not rolled back, and within the retention period. */
   canRollBack: z.boolean(),
 });
 

@@ -8,7 +8,7 @@ const HISTORY_MONTH_COUNT = 12;
 /** The limit of a part's compressed size. */
 export const MAX_PART_BYTES = 256 * 1024;
 
-export const JSON_PART_KINDS = ['styles', 'nameplates', 'vin-patterns', 'regions'] as const;
+const JSON_PART_KINDS = ['styles', 'nameplates', 'vin-patterns', 'regions'] as const;
 export const BLOCK_PART_KINDS = ['snapshot', 'listing-days', 'changes'] as const;
 
 export type JsonPartKind = (typeof JSON_PART_KINDS)[number];
@@ -57,7 +57,6 @@ export const syncDeltaSchema = versionHeaderSchema.extend({
 });
 
 export type Part = z.infer<typeof partSchema>;
-export type ValuesHeader = z.infer<typeof valuesHeaderSchema>;
 export type VersionHeader = z.infer<typeof versionHeaderSchema>;
 export type SyncDelta = z.infer<typeof syncDeltaSchema>;
 

@@ -3,7 +3,7 @@ import type { VehicleClass } from '../vehicles';
 import { createInterner, type JsonPart } from './json-part';
 
 /** What the guide holds about a style, apart from values and state adjustments. */
-export type CatalogEntry = Pick<GuideEntry, 'style' | 'isRetired' | 'mileageRule' | 'options'>;
+type CatalogEntry = Pick<GuideEntry, 'style' | 'isRetired' | 'mileageRule' | 'options'>;
 
 export interface NumberedCatalogEntry extends Omit<CatalogEntry, 'options'> {
   styleNumber: number;
@@ -13,7 +13,7 @@ export interface NumberedCatalogEntry extends Omit<CatalogEntry, 'options'> {
 type Flag = 0 | 1;
 
 /** The fields of a style that no query filters on. */
-export type StyleDetails = [
+type StyleDetails = [
   vehicleClass: VehicleClass,
   bodyStyle: string,
   series: string,
@@ -39,7 +39,7 @@ export type StyleRow = [
 
 export type OptionRow = [code: string, label: string, amount: number, includedStandard: boolean];
 
-export interface StylePart extends JsonPart<StyleRow> {
+interface StylePart extends JsonPart<StyleRow> {
   /** The distinct options of the part's styles, which `optionIndexes` refer to. */
   options: OptionRow[];
 }

@@ -2,7 +2,7 @@ import { FIGURE_KEYS, type Figures } from '../valuation';
 
 export const FIGURE_COUNT = FIGURE_KEYS.length;
 
-/** Stands for an unpublished figure. Amounts are never negative. */
+/** The sentinel for an unpublished figure. Amounts are never negative. */
 export const NO_VALUE = -1;
 
 /** One day's figures: row `n` holds the `FIGURE_COUNT` amounts of the style numbered `n`. */

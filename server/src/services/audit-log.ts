@@ -1,6 +1,6 @@
 import type { Database } from '../db/connection';
 
-export interface AuditEntry {
+interface AuditEntry {
   /** An administrator's email address, or the name of a command. */
   actor: string;
   /** `subject.verb`, such as `values.publish`. */

@@ -2,7 +2,7 @@ import { ApiError } from '@laneworth/core/errors';
 import { formatCount } from '@laneworth/core/format';
 import { type RateLimiterAbstract, RateLimiterRes } from 'rate-limiter-flexible';
 
-export class RateLimitError extends ApiError {
+class RateLimitError extends ApiError {
   constructor(readonly retryAfterSeconds: number) {
     const delay = formatCount(Math.ceil(retryAfterSeconds / 60), 'minute');
     super('rate_limited', `Too many tries. Try again in ${delay}.`);

@@ -5,7 +5,7 @@ export interface AuctionTables {
   auctionSale: AuctionSaleTable;
 }
 
-export interface AuctionSaleTable {
+interface AuctionSaleTable {
   id: string;
   auctionId: string;
   auctionName: string;

@@ -28,7 +28,7 @@ export interface GuideTables {
   };
 }
 
-export interface PublicationTable {
+interface PublicationTable {
   id: Generated<number>;
   kind: ImportKind;
   fileName: string;
@@ -50,7 +50,7 @@ interface StagedImportTable {
   createdAt: Generated<Date>;
 }
 
-export interface VehicleStyleTable extends VehicleStyle, ImportedRow {
+interface VehicleStyleTable extends VehicleStyle, ImportedRow {
   /** Dense from 0 and permanent: the style's row in a value matrix. */
   number: number;
   isRetired: boolean;

@@ -19,7 +19,7 @@ const CAN_ROLL_BACK = sql<boolean>`
   and id in (select max(id) from publication where rolled_back_at is null group by kind)
 `;
 
-export interface PublicationFilter {
+interface PublicationFilter {
   id?: number;
   kind?: ImportKind;
   /** For paging: only publications with a smaller id. */

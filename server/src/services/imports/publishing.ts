@@ -10,7 +10,7 @@ import { discardStagedImport, getStagingTable, type ImportRequest, stageImport }
 import { IMPORT_STORES } from './stores';
 import { getRevision, runWithPublicationLock } from './transactions';
 
-export interface PublishOptions {
+interface PublishOptions {
   actor: string;
   /** The administrator accepted all of the preview's `confirmations`. */
   isConfirmed: boolean;

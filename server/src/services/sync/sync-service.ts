@@ -13,7 +13,7 @@ import { findManifest, getCurrentManifest, getCurrentVersion } from './versions'
 const MAX_CACHED_MANIFESTS = 64;
 const MAX_CACHED_PART_BYTES = 64 * 1024 * 1024;
 
-export interface SyncService {
+interface SyncService {
   getDelta: (since: string | undefined) => Promise<SyncDelta>;
   getGzipContent: (hash: string) => Promise<Buffer>;
 }

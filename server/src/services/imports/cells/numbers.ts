@@ -15,11 +15,11 @@ const DECIMAL_FORMS = [
   /^(\d+|[1-9]\d{0,2}(?:[.\s'\u2019]\d{3})+)(?:,(\d\d?|\d{4,}))?$/,
 ];
 
-export interface NumberRules {
+interface NumberRules {
   min: number;
   max: number;
   maxDecimals?: number;
-  /** Matches the unit that may stand beside the digits. */
+  /** Matches the unit that may precede or follow the digits. */
   unit?: RegExp;
 }
 

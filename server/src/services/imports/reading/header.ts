@@ -4,7 +4,7 @@ import { InvalidFileError, toPrintableText } from './errors';
 
 const MAX_REPORTED_IGNORED_COLUMNS = 50;
 
-export interface ColumnLayout {
+interface ColumnLayout {
   /** For each column of the format, its index in a record, or -1 if the file lacks it. */
   cellIndexes: number[];
   ignoredColumns: string[];

@@ -44,7 +44,7 @@ export async function publishTableRows(
   await finishChange(definition, transaction);
 }
 
-/** `publicationId` must be the newest publication of its kind that still stands. */
+/** `publicationId` must be the newest publication of its kind that is not rolled back. */
 export async function revertTablePublication(
   definition: TableDefinition,
   transaction: Database,

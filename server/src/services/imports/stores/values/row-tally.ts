@@ -10,7 +10,7 @@ export interface Move extends Omit<Mover, 'styleId' | 'name'> {
 }
 
 /** Its size depends on the number of styles, not on the number of rows. */
-export interface RowTally {
+interface RowTally {
   counts: Record<Outcome | 'rowCount', number>;
   hasChanges: boolean;
   largestMoves: Map<number, Move>;
