@@ -1,8 +1,10 @@
 import { ApiError, type ErrorBody } from '@laneworth/core/errors';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
-function toApiError(error: FastifyError | ApiError): ApiError {
+function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
+  if (error === request.raw.errored)
+    return new ApiError('invalid_request', 'The upload was interrupted.');
   if (error.statusCode === 413) return new ApiError('too_large', error.message);
   if (error.statusCode === 415) return new ApiError('unsupported_media_type', error.message);
   if (error.statusCode && error.statusCode < 500)
@@ -19,7 +21,7 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const apiError = toApiError(error);
+  const apiError = toApiError(error, request);
   if (apiError.statusCode >= 500) request.log.error({ err: error }, 'request failed');
   if ('retryAfterSeconds' in error) reply.header('retry-after', error.retryAfterSeconds);
   return reply.status(apiError.statusCode).send(createErrorBody(apiError, request.id));

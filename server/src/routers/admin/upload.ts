@@ -32,9 +32,6 @@ export const uploadRouter: Router = async (app, { context }) => {
       try {
         return await stageImport(context, { ...request.query, source });
       } catch (error) {
-        if (request.raw.readableAborted) {
-          throw new ApiError('invalid_request', 'The upload was interrupted.');
-        }
         if (!(error instanceof InvalidFileError)) throw error;
         reply.status(422);
         return { ...createErrorBody(error, request.id), problems: [...error.problems] };
