@@ -196,6 +196,11 @@ describe('user database version 1', () => {
     expect(mediaSchema.parse(media)).toMatchObject({ kind: 'video', durationSec: 10 });
   });
 
+  it('does not queue the uploaded photo again', async () => {
+    const { tables } = await launchApp();
+    expect(await tables.media.requeueUnconfirmed()).toEqual([]);
+  });
+
   it('queues the unsent deletion', async () => {
     const { tables } = await launchApp();
     expect(await tables.deletions.listDeletions()).toEqual([{ id: DELETED_ITEM_ID, kind: 'item' }]);

@@ -119,6 +119,11 @@ describe('a database at migration 006', () => {
     ]);
   });
 
+  it('does not report the revision of its Q-List item as lost', async () => {
+    const [{ revision }] = (await getJson('/qlist')).changes;
+    expect(await getJson(`/qlist?since=${revision}`)).toEqual({ changes: [], hasMore: false });
+  });
+
   it('serves its photo from the directory layout of that release', async () => {
     const directory = path.join(
       server.context.settings.MEDIA_DIRECTORY,

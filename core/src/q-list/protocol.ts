@@ -34,7 +34,13 @@ const writeResultSchema = z.discriminatedUnion('status', [
 
 export const pushResponseSchema = z.object({ results: z.array(writeResultSchema) });
 
-export const pullQuerySchema = z.object({ since: z.coerce.number().int().min(0).default(0) });
+const revisionParameterSchema = z.coerce.number().int().min(0).default(0);
+
+export const pullQuerySchema = z.object({
+  since: revisionParameterSchema,
+  /** The newest revision that the device holds. A push leaves it above `since`. */
+  newest: revisionParameterSchema,
+});
 
 const itemChangeSchema = z.object({
   id: recordIdSchema,
@@ -50,6 +56,11 @@ export const pullResponseSchema = z.object({
   /** In order of revision. */
   changes: z.array(itemChangeSchema),
   hasMore: z.boolean(),
+  /**
+   * Present, with no changes, if a restore from a backup lost a revision of the query.
+   * It is the last revision before the lost ones.
+   */
+  restoredRevision: revisionSchema.optional(),
 });
 
 /** Paths relative to the API's address. */
@@ -64,5 +75,6 @@ export type ItemWrite = z.infer<typeof itemWriteSchema>;
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type WriteResult = z.infer<typeof writeResultSchema>;
 export type ItemChange = z.infer<typeof itemChangeSchema>;
+export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;
 export type SignedUrls = z.infer<typeof signedUrlsSchema>;

@@ -1,5 +1,6 @@
 import type {
   Media,
+  PullQuery,
   PullResponse,
   PushRequest,
   SignedUrls,
@@ -11,7 +12,7 @@ import type {
  * The URLs that it resolves to are absolute.
  */
 export interface QListApi {
-  pullChanges: (since: number, signal: AbortSignal) => Promise<PullResponse>;
+  pullChanges: (query: PullQuery, signal: AbortSignal) => Promise<PullResponse>;
   pushChanges: (request: Partial<PushRequest>, signal: AbortSignal) => Promise<WriteResult[]>;
   /** Resolves to null when nothing is left to upload. */
   requestUploadUrls: (media: Media, signal: AbortSignal) => Promise<SignedUrls | null>;

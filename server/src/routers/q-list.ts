@@ -18,7 +18,7 @@ export const qListRouter: Router = async (app, { context }) => {
         response: { 200: pullResponseSchema },
       },
     },
-    (request) => pullChanges(context.db, request.user.id, request.query.since),
+    (request) => pullChanges(context.db, request.user.id, request.query),
   );
 
   app.post(

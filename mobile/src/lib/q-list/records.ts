@@ -38,6 +38,14 @@ export function markSending(record: ItemRecord): ItemRecord {
   return { ...record, syncState: 'sending', sentNote: record.item.note };
 }
 
+/**
+ * For a record whose revision the server lost. The note at `restoredRevision` is unknown, and an
+ * empty `baseNote` makes a merge keep every line of both sides.
+ */
+export function rebaseRecord({ item }: ItemRecord, restoredRevision: number): ItemRecord {
+  return { ...createPendingRecord(item), revision: restoredRevision };
+}
+
 export function applyWriteResult(record: ItemRecord, result: WriteResult): ItemRecord {
   const isEdited = record.syncState === 'pending';
   switch (result.status) {

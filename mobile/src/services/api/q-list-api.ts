@@ -18,8 +18,8 @@ export function createHttpQListApi(http: HttpClient, baseURL: string): QListApi 
   }
 
   return {
-    pullChanges: (since, signal) =>
-      http.requestJson(pullResponseSchema, { url: '/qlist', params: { since }, signal }),
+    pullChanges: (params, signal) =>
+      http.requestJson(pullResponseSchema, { url: '/qlist', params, signal }),
     async pushChanges(data, signal) {
       const request = { method: 'POST', url: '/qlist', data, signal };
       return (await http.requestJson(pushResponseSchema, request)).results;

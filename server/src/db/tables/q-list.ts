@@ -1,16 +1,19 @@
 import type { Media } from '@laneworth/core/q-list';
 import type { ColumnType, GeneratedAlways } from 'kysely';
 
+/** pg reads a bigint as a string. */
+type RevisionColumn = ColumnType<string | number, number, number>;
+
 export interface QListTables {
   qListItem: {
     userId: string;
     id: string;
-    /** pg reads a bigint as a string. */
-    revision: ColumnType<string | number, number, number>;
+    revision: RevisionColumn;
     contentLength: GeneratedAlways<number>;
     content: string | null;
   };
   qListMedia: QListMediaTable;
+  qListRevision: { userId: string; revision: RevisionColumn };
 }
 
 export interface QListMediaTable {

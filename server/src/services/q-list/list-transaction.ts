@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
 import type { MediaStore } from '../../storage/media-store';
+import { logRevisions } from './revision-log';
 
 const REVISIONS_PER_MILLISECOND = 1000;
 
@@ -29,9 +30,16 @@ export function runListTransaction<Result>(
       .select(({ fn }) => fn.max('revision').as('maxRevision'))
       .where('userId', '=', userId)
       .executeTakeFirstOrThrow();
-    // The clock keeps new revisions above the devices' cursors after a restore from a backup.
+    // The clock keeps new revisions above those that a restore from a backup lost.
     let revision = Math.max(Number(maxRevision), Date.now() * REVISIONS_PER_MILLISECOND);
-    return work({ db, mediaStore: context.mediaStore, userId, allocateRevision: () => ++revision });
+    const allocatedRevisions: number[] = [];
+    function allocateRevision(): number {
+      allocatedRevisions.push(++revision);
+      return revision;
+    }
+    const result = await work({ db, mediaStore: context.mediaStore, userId, allocateRevision });
+    await logRevisions(db, userId, allocatedRevisions);
+    return result;
   });
 }
 

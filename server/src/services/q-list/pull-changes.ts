@@ -1,5 +1,6 @@
-import type { ItemChange, PullResponse, QListItem } from '@laneworth/core/q-list';
+import type { ItemChange, PullQuery, PullResponse, QListItem } from '@laneworth/core/q-list';
 import type { Database } from '../../db/connection';
+import { findRestoredRevision } from './revision-log';
 
 const MAX_PAGE_ITEM_COUNT = 200;
 /** A page must arrive within the device's request timeout on a weak connection. */
@@ -32,8 +33,11 @@ async function findPageEnd(
 export async function pullChanges(
   db: Database,
   userId: string,
-  since: number,
+  { since, newest }: PullQuery,
 ): Promise<PullResponse> {
+  const restoredRevision = await findRestoredRevision(db, userId, { since, newest });
+  if (restoredRevision !== null) return { changes: [], hasMore: false, restoredRevision };
+
   const { lastRevision, hasMore } = await findPageEnd(db, userId, since);
   const itemRows = await db
     .selectFrom('qListItem')

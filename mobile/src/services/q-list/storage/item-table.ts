@@ -42,6 +42,8 @@ export interface ItemTable {
   putRecords: (records: readonly ItemRecord[]) => Promise<unknown>;
   deleteRecords: (ids: readonly string[]) => Promise<unknown>;
   listRejected: () => Promise<ItemRecord[]>;
+  listNewerThan: (revision: number, limit: number) => Promise<ItemRecord[]>;
+  getMaxRevision: () => Promise<number>;
 }
 
 function parseListRow({ summary, cover, mediaCount, backupState }: StoredListRow): QListRow {
@@ -79,6 +81,12 @@ export function createItemTable(
         limit,
       ),
     listRejected: () => selectRecords(`sync_state != 'synced' and rejection is not null`),
+    listNewerThan: (revision, limit) => selectRecords('revision > ? limit ?', revision, limit),
+    async getMaxRevision() {
+      const sql = 'select max(revision) as maxRevision from item where user_id = ?';
+      const [row] = await queryRows<{ maxRevision: number | null }>(sql, [userId]);
+      return row?.maxRevision ?? 0;
+    },
     async listRows(ids) {
       const rows = ids
         ? await queryRows<StoredListRow>(`${SELECT_LIST_ROWS} and ${ID_FILTER}`, [

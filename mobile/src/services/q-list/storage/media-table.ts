@@ -16,6 +16,7 @@ export interface MediaTable {
   /** Oldest first. */
   listByItems: (itemIds: readonly string[]) => Promise<MediaRecord[]>;
   findNextUpload: () => Promise<Media | undefined>;
+  /** Only a pull passes `uploaded`, which also confirms the upload. */
   putMedia: (media: readonly Media[], uploadState: UploadState) => Promise<unknown>;
   setUploadState: (
     id: string,
@@ -26,6 +27,9 @@ export interface MediaTable {
   requeueInterrupted: () => Promise<string[]>;
   /** Returns rejected records to the queue, and resolves to the ids of their items. */
   requeueRejected: () => Promise<string[]>;
+  /** Returns uploads that no pull confirmed to the queue, and resolves to the ids of their items. */
+  requeueUnconfirmed: () => Promise<string[]>;
+  clearConfirmations: () => Promise<unknown>;
   deleteRecords: (ids: readonly string[]) => Promise<unknown>;
 }
 
@@ -44,7 +48,7 @@ export function createMediaTable(
   async function requeueRecords(condition: string): Promise<string[]> {
     const rows = await queryRows<{ itemId: string }>(
       `update media set upload_state = 'local', rejection = null
-       where user_id = ? and upload_state != 'uploaded' and ${condition} returning item_id as itemId`,
+       where user_id = ? and ${condition} returning item_id as itemId`,
       [userId],
     );
     return rows.map(({ itemId }) => itemId);
@@ -59,9 +63,9 @@ export function createMediaTable(
     findNextUpload: async () => (await selectRecords(NEXT_UPLOAD_CLAUSES))[0]?.media,
     putMedia: (media, uploadState) =>
       runStatement(
-        `insert or replace into media (user_id, id, item_id, created_at, upload_state, details)
-         select ?, value ->> 'id', value ->> 'itemId', value ->> 'createdAt', ?, value from json_each(?)`,
-        [userId, uploadState, JSON.stringify(media)],
+        `insert or replace into media (user_id, id, item_id, created_at, upload_state, is_confirmed, details)
+         select ?, value ->> 'id', value ->> 'itemId', value ->> 'createdAt', ?, ?, value from json_each(?)`,
+        [userId, uploadState, uploadState === 'uploaded' ? 1 : 0, JSON.stringify(media)],
       ),
     setUploadState: (id, uploadState, rejection) =>
       runStatement(
@@ -70,7 +74,10 @@ export function createMediaTable(
         [uploadState, rejection, uploadState === 'failed' ? 1 : 0, userId, id],
       ),
     requeueInterrupted: () => requeueRecords(`upload_state = 'uploading'`),
-    requeueRejected: () => requeueRecords('rejection is not null'),
+    requeueRejected: () => requeueRecords(`upload_state != 'uploaded' and rejection is not null`),
+    requeueUnconfirmed: () => requeueRecords(`upload_state = 'uploaded' and not is_confirmed`),
+    clearConfirmations: () =>
+      runStatement('update media set is_confirmed = 0 where user_id = ?', [userId]),
     deleteRecords: (ids) =>
       runStatement(
         'delete from media where user_id = ? and id in (select value from json_each(?))',

@@ -53,6 +53,14 @@ const MIGRATIONS = [
 
   create table sync_cursor (user_id text primary key, revision integer not null);
   `,
+  `
+  create index item_by_revision on item (user_id, revision);
+
+  -- Whether a pull has listed the media as uploaded.
+  alter table media add column is_confirmed integer not null default 0;
+  update media set is_confirmed = 1 where upload_state = 'uploaded';
+  create index unconfirmed_media on media (user_id, upload_state) where not is_confirmed;
+  `,
 ];
 
 const TABLE_NAMES = ['item', 'media', 'deletion', 'sync_cursor'];

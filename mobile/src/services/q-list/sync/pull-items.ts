@@ -1,8 +1,10 @@
-import type { ItemChange } from '@laneworth/core/q-list';
+import type { ItemChange, PullQuery, PullResponse } from '@laneworth/core/q-list';
 import { applyItemChange, type ItemRecord } from '../../../lib/q-list/records';
 import type { ListContext } from '../list-context';
 import { deleteMediaFiles } from '../media/media-paths';
 import type { ListTransaction } from '../storage/list-storage';
+import type { UserTables } from '../storage/user-database';
+import { recoverFromRestore } from './recover-from-restore';
 
 async function applyMediaChanges(
   context: ListContext,
@@ -38,8 +40,8 @@ async function applyItemChanges(
 
   for (const change of changes) {
     const record = records.get(change.id);
-    const isOwnWrite = record?.revision === change.revision;
-    if (isOwnWrite) continue;
+    const isAlreadyMerged = record !== undefined && record.revision >= change.revision;
+    if (isAlreadyMerged) continue;
     const updatedRecord = applyItemChange(record, change, idsWithMedia.has(change.id));
     if (updatedRecord) updatedRecords.push(updatedRecord);
     else deletedIds.push(change.id);
@@ -49,23 +51,43 @@ async function applyItemChanges(
   markChanged(ids);
 }
 
+async function applyPage(
+  context: ListContext,
+  transaction: ListTransaction,
+  page: PullResponse,
+): Promise<void> {
+  const lastChange = page.changes.at(-1);
+  if (lastChange) {
+    const deletions = await transaction.deletions.listDeletions();
+    const locallyDeletedIds = new Set(deletions.map(({ id }) => id));
+    const changes = page.changes.filter(({ id }) => !locallyDeletedIds.has(id));
+    await applyMediaChanges(context, transaction, changes, locallyDeletedIds);
+    await applyItemChanges(transaction, changes);
+    await transaction.cursor.setRevision(lastChange.revision);
+  }
+  // An upload that no page listed was lost in a restore. One that finished during this pull is
+  // queued too, and the server then answers that nothing is left to send.
+  if (!page.hasMore) transaction.markChanged(await transaction.media.requeueUnconfirmed());
+}
+
+async function getPullQuery({ cursor, items }: UserTables): Promise<PullQuery> {
+  const since = await cursor.getRevision();
+  return { since, newest: Math.max(since, await items.getMaxRevision()) };
+}
+
 /** Applies the server's changes. Each page commits with the cursor, so an interrupted pull resumes. */
 export async function pullItems(context: ListContext, signal: AbortSignal): Promise<void> {
   const { api, storage } = context;
-  let hasMore = true;
-  while (hasMore) {
-    const page = await api.pullChanges(await storage.tables.cursor.getRevision(), signal);
-    const lastChange = page.changes.at(-1);
-    if (!lastChange) return;
-
-    await storage.runTransaction(async (transaction) => {
-      const deletions = await transaction.deletions.listDeletions();
-      const locallyDeletedIds = new Set(deletions.map(({ id }) => id));
-      const changes = page.changes.filter(({ id }) => !locallyDeletedIds.has(id));
-      await applyMediaChanges(context, transaction, changes, locallyDeletedIds);
-      await applyItemChanges(transaction, changes);
-      await transaction.cursor.setRevision(lastChange.revision);
-    });
-    hasMore = page.hasMore;
+  while (true) {
+    const page = await api.pullChanges(await getPullQuery(storage.tables), signal);
+    const { restoredRevision } = page;
+    if (restoredRevision === undefined) {
+      await storage.runTransaction((transaction) => applyPage(context, transaction, page));
+      if (!page.hasMore) return;
+    } else {
+      await storage.runTransaction((transaction) =>
+        recoverFromRestore(transaction, restoredRevision),
+      );
+    }
   }
 }
