@@ -1,4 +1,5 @@
 import { IMPORT_KINDS, type ImportKind } from '@laneworth/core/imports';
+import { MAX_OPTIONS_PER_STYLE } from '@laneworth/core/valuation';
 import {
   importBuiltInCatalog,
   listDataColumnNames,
@@ -158,6 +159,33 @@ describe("an operator's import", () => {
       expect(preview.unchangedCount).toBeGreaterThan(0);
     },
   );
+});
+
+describe('a style with MAX_OPTIONS_PER_STYLE options', () => {
+  const formatOptionRow = (index: number) => `f-150-xl,CODE${index},Option ${index},100,no,`;
+  const OPTION_ROWS = Array.from({ length: MAX_OPTIONS_PER_STYLE }, (_, index) =>
+    formatOptionRow(index),
+  );
+  const EXTRA_ROW = formatOptionRow(MAX_OPTIONS_PER_STYLE);
+  beforeEach(async () => {
+    await publishTestGuide(database, TEST_CATALOG);
+    await publishRows('options', ...OPTION_ROWS);
+  });
+
+  it('is refused another', async () => {
+    await expect(publishRows('options', EXTRA_ROW)).rejects.toThrow(
+      'Line 2, column style_id: "f-150-xl" would have 101 options, and the limit is 100.',
+    );
+  });
+
+  it('accepts the same options again', async () => {
+    expect(await publishRows('options', ...OPTION_ROWS)).toBeNull();
+  });
+
+  it('accepts another from a file that deletes one', async () => {
+    await publishRows('options', EXTRA_ROW, 'f-150-xl,CODE0,,,,yes');
+    expect(await exportRows(database, 'options')).toContain(EXTRA_ROW);
+  });
 });
 
 describe('the built-in catalog', () => {

@@ -13,6 +13,7 @@ import {
   retireAddedStyles,
   STYLE_NUMBER_EXPRESSION,
 } from './table/catalog-rules';
+import { refuseExcessOptions } from './table/option-rules';
 import { createTableStore } from './table/table-store';
 import { valueStore } from './values/value-store';
 
@@ -41,6 +42,7 @@ export const IMPORT_STORES: Record<ImportKind, ImportStore> = {
   options: createTableStore({
     format: FILE_FORMATS.options,
     table: 'option_adjustment',
+    prepareStagedRows: refuseExcessOptions,
     rebuildManifest: rebuildStyleParts,
   }),
   'state-adjustments': createTableStore({
