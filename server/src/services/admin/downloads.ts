@@ -2,19 +2,16 @@ import { Readable } from 'node:stream';
 import { toCalendarDate } from '@laneworth/core/calendar';
 import type { ImportKind } from '@laneworth/core/imports';
 import type { Database } from '../../db/connection';
-import { exportFile } from '../imports';
+import { exportFile, SAMPLE_TITLE } from '../imports';
 import { getCurrentManifest } from '../sync/versions';
 
 /** Without it, Excel reads UTF-8 as the system's code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-/** The import reader skips a title row. */
-const SAMPLE_TITLE_ROW = 'Sample values\n';
-
 /** The file of a sample database starts with a title row that says so. */
 export async function* exportLabelledFile(db: Database, kind: ImportKind): AsyncGenerator<string> {
   const { isSample } = await getCurrentManifest(db);
-  if (isSample) yield SAMPLE_TITLE_ROW;
+  if (isSample) yield `${SAMPLE_TITLE}\n`;
   yield* exportFile(db, kind);
 }
 

@@ -10,5 +10,5 @@ export { listPublications, rollBackPublication } from './publications';
 export { getStagedImport, publishImport, runImport, summarizePreview } from './publishing';
 export { InvalidFileError } from './reading/errors';
 export { createSourceTable, type SourceCell } from './reading/source-table';
-export { markGuideAsSample } from './sample-flag';
+export { markGuideAsSample, SAMPLE_TITLE } from './sample-flag';
 export { discardStagedImport, stageImport } from './staging';

@@ -8,6 +8,7 @@ import type { ByteSource } from './reading/csv-records';
 import { toPrintableText } from './reading/errors';
 import { createRowReader, type RowReader } from './reading/row-reader';
 import { openCsvTable, type SourceTable } from './reading/source-table';
+import { refuseSampleFile } from './sample-flag';
 import { IMPORT_STORES } from './stores';
 import { configureBulkTransaction, getRevision } from './transactions';
 
@@ -49,6 +50,7 @@ async function openRowReader(db: Database, request: ImportRequest): Promise<RowR
   const { kind, source, today = toCalendarDate(new Date()) } = request;
   const format = FILE_FORMATS[kind];
   const table = 'batches' in source ? source : await openCsvTable(source, format.columns);
+  await refuseSampleFile(db, table);
   const styleNumbers = new Map((await listStyleIds(db)).map((id, number) => [id, number]));
   return createRowReader(format, table, { today, styleNumbers });
 }
