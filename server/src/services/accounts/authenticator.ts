@@ -10,14 +10,15 @@ import { betterAuth } from 'better-auth';
 import { isAPIError } from 'better-auth/api';
 import { bearer } from 'better-auth/plugins/bearer';
 import { emailOTP } from 'better-auth/plugins/email-otp';
-import type { DatabaseConnection } from '../../db/connection';
+import { sql } from 'kysely';
+import type { Database, DatabaseConnection } from '../../db/connection';
 import type { Settings } from '../../settings';
 import { type AuthRealm, createSessionLookup, type FindSessionUser } from './session-lookup';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 
 export interface Authenticator {
-  /** Replaces any earlier code for `email`. */
+  /** Replaces any earlier code for `email`, and deletes the realm's expired codes and sessions. */
   createCode: (email: string) => Promise<string>;
   createSession: (credentials: Credentials) => Promise<Session>;
   findUser: FindSessionUser;
@@ -30,6 +31,11 @@ function rethrowCodeError(error: unknown): never {
     'invalid_code',
     'That code is wrong or has expired. Check it, or send a new one.',
   );
+}
+
+async function deleteExpiredRows(db: Database, realm: AuthRealm): Promise<void> {
+  for (const table of [realm.sessionTable, realm.verificationTable])
+    await sql`delete from ${sql.id(table)} where expires_at < ${new Date()}`.execute(db);
 }
 
 export function createAuthenticator(
@@ -65,7 +71,10 @@ export function createAuthenticator(
   });
 
   return {
-    createCode: (email) => api.createVerificationOTP({ body: { email, type: 'sign-in' } }),
+    async createCode(email) {
+      await deleteExpiredRows(db, realm);
+      return api.createVerificationOTP({ body: { email, type: 'sign-in' } });
+    },
 
     async createSession({ email, code }) {
       const { headers, response } = await api
