@@ -5,6 +5,7 @@ import { createNetworkMonitor } from '@laneworth/mobile/src/device/network';
 import type { Adapters } from '@laneworth/mobile/src/ports/adapters';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { deleteDatabaseAsync } from 'expo-sqlite';
 import { API_PORT } from '../ports';
 import { openBrowserSqlite } from './browser-sqlite';
 import { localBilling } from './local-billing';
@@ -18,6 +19,7 @@ const apiUrl = __DEV__ ? `http://127.0.0.1:${API_PORT}` : `${location.origin}/ap
 const adapters: Adapters = {
   apiUrl,
   openSqlite: openBrowserSqlite,
+  deleteSqlite: deleteDatabaseAsync,
   storage: AsyncStorage,
   secrets: AsyncStorage,
   crypto: expoCrypto,

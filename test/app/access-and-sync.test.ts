@@ -29,6 +29,19 @@ async function startSynced() {
   return started;
 }
 
+it('replaces a corrupt guide database at the next sync', async () => {
+  const { phone } = await startSynced();
+  const connection = await phone.openSqlite('guide.db');
+  await connection.execAsync(`pragma writable_schema = on;
+    update sqlite_schema set sql = 'corrupt' where name = 'guide_state';
+    pragma writable_schema = reset`);
+
+  const app = await phone.launchApp();
+  expect(await app.guide.getStatus()).toBeNull();
+  await app.activeUser.getState().services.sync.runSync();
+  expect(await app.guide.getEntries([ACCORD.id])).toHaveLength(1);
+});
+
 describe('the sign-out rule', () => {
   it('signs out and clears values on suspension', async () => {
     const { app, dealer, user } = await startSynced();

@@ -56,8 +56,8 @@ describe('the drilldown', () => {
 });
 
 describe('search', () => {
-  function formatResult({ target, styleNames }) {
-    return [target.year, target.make, target.model, ...styleNames].filter(Boolean).join(' ');
+  function formatResult({ target, listStyleNames = () => [] }) {
+    return [target.year, target.make, target.model, ...listStyleNames()].filter(Boolean).join(' ');
   }
 
   it.each([
@@ -108,8 +108,8 @@ describe('search', () => {
     expect(searchCatalog(searchIndex, query)).toEqual([]);
   });
 
-  it('ranks every model first for its own year, make and name', () => {
-    const misses = searchIndex.nameplates
+  it('ranks every model first for its own year, make and name', async () => {
+    const misses = (await guide.listNameplates())
       .map(({ years, make, model }) => `${years.at(-1)} ${make} ${model}`)
       .filter((query) => searchCatalog(searchIndex, query).map(formatResult)[0] !== query);
     expect(misses).toEqual([]);

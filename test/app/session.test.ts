@@ -47,3 +47,10 @@ it('ignores a profile that arrives after sign-out', async () => {
   await Promise.all([session.refreshProfile(), session.signOut()]);
   expect(session.store.getState().account).toBeNull();
 });
+
+it('keeps the token when stored state cannot be read', async () => {
+  const { api, secrets, storage } = await signIn('approved');
+  const failingStorage = { ...storage, getItem: () => Promise.reject(new Error('I/O error')) };
+  await expect(openSession({ api, secrets, storage: failingStorage })).rejects.toThrow('I/O error');
+  expect(secrets.items.size).toBe(1);
+});

@@ -2,6 +2,7 @@ import type { Connectivity } from '@laneworth/mobile/src/ports/network';
 import { openAppServices } from '@laneworth/mobile/src/services/app-services';
 import { createQueryClient } from '@laneworth/mobile/src/services/query-client';
 import { onTestFinished, vi } from 'vitest';
+import { createMemoryMedia } from '../q-list/support/memory-media';
 import { createMemoryStorage } from '../stand-ins/memory-storage';
 import { nodeCrypto, openNodeSqlite } from '../support/node-adapters';
 import type { TestServer } from '../support/test-server';
@@ -15,11 +16,13 @@ export function createTestPhone(server: TestServer) {
     storage: createMemoryStorage(),
     secrets: createMemoryStorage(),
     crypto: nodeCrypto,
+    media: createMemoryMedia(),
     crashReporter: { recordError: vi.fn() },
     network: {
       getConnectivity: async () => connectivity,
       addListener: (listener) => listeners.push(listener),
     },
+    deleteSqlite: async (fileName: string) => void databases.delete(fileName),
     async openSqlite(fileName: string) {
       if (!databases.has(fileName)) databases.set(fileName, openNodeSqlite());
       return databases.get(fileName);

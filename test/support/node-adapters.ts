@@ -10,6 +10,7 @@ export function openNodeSqlite(filePath = ':memory:'): SqliteConnection & { clos
     execAsync: async (sql) => database.exec(sql),
     runAsync: async (sql, parameters) => database.run(sql, parameters),
     getAllAsync: async (sql, parameters) => database.all(sql, parameters) as never,
+    closeAsync: async () => database.close(),
     close: () => database.close(),
   };
 }

@@ -40,6 +40,7 @@ export const FIGURE_KEYS: readonly FigureKey[] = MARKETS.flatMap((market) =>
 );
 
 export const WHOLESALE_AVERAGE: FigureKey = { market: 'wholesale', condition: 'avg' };
+export const WHOLESALE_AVERAGE_INDEX = getFigureIndex(WHOLESALE_AVERAGE);
 
 export const figureKeySchema = z
   .object({ market: z.enum(MARKETS), condition: z.enum(CONDITIONS) })

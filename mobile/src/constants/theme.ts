@@ -3,6 +3,7 @@ import type { TextStyle } from 'react-native';
 export { RADIUS, SPACE } from '@laneworth/core/design';
 
 export const MIN_TARGET_SIZE = 48;
+export const HEADER_HEIGHT = 56;
 export const MAX_CONTENT_WIDTH = 600;
 
 /** The gap between the parts of a row, and the padding of a compact card. */

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { Adapters } from '../ports/adapters';
 import { createCrashReporter } from './crashlytics';
 import { expoCrypto } from './crypto';
@@ -12,6 +12,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
   return {
     apiUrl,
     openSqlite: openDatabaseAsync,
+    deleteSqlite: deleteDatabaseAsync,
     storage: AsyncStorage,
     secrets: secureStore,
     crypto: expoCrypto,

@@ -2,7 +2,12 @@ import type { GuideEntry } from '@laneworth/core/valuation';
 import type { Nameplate } from '@laneworth/core/vehicles';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { DailyFigures, GuideReader, ModelSummary } from '../services/guide/guide-types';
-import { GUIDE_QUERY_SCOPE } from '../services/query-client';
+import {
+  createEntryQuery,
+  createGuideQuery,
+  createModelEntriesQuery,
+  createModelsQuery,
+} from '../services/guide-queries';
 import { useAppServices } from './use-services';
 
 /** Reads the device's guide, and reads again after each sync that changes it. */
@@ -11,12 +16,7 @@ export function useGuideQuery<Data>(
   read: (guide: GuideReader) => Promise<Data>,
 ): UseQueryResult<Data> {
   const { guide } = useAppServices();
-  return useQuery({
-    queryKey: [GUIDE_QUERY_SCOPE, ...key],
-    queryFn: () => read(guide),
-    staleTime: Infinity,
-    structuralSharing: false,
-  });
+  return useQuery(createGuideQuery(key, () => read(guide)));
 }
 
 export function useNameplates(): UseQueryResult<readonly Nameplate[]> {
@@ -24,7 +24,7 @@ export function useNameplates(): UseQueryResult<readonly Nameplate[]> {
 }
 
 export function useModels(year: number, make: string): UseQueryResult<ModelSummary[]> {
-  return useGuideQuery(['models', year, make], (guide) => guide.listModels(year, make));
+  return useQuery(createModelsQuery(useAppServices().guide, year, make));
 }
 
 export function useModelEntries(
@@ -32,17 +32,12 @@ export function useModelEntries(
   make: string,
   model: string,
 ): UseQueryResult<GuideEntry[]> {
-  return useGuideQuery(['modelEntries', year, make, model], (guide) =>
-    guide.listEntries(year, make, model),
-  );
+  return useQuery(createModelEntriesQuery(useAppServices().guide, year, make, model));
 }
 
 /** The data is null for an unknown `styleId`. */
 export function useGuideEntry(styleId: string): UseQueryResult<GuideEntry | null> {
-  return useGuideQuery(
-    ['entry', styleId],
-    async (guide) => (await guide.getEntries([styleId]))[0] ?? null,
-  );
+  return useQuery(createEntryQuery(useAppServices().guide, styleId));
 }
 
 export function useValueHistory(styleId: string): UseQueryResult<DailyFigures[]> {

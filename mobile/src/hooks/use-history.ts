@@ -1,14 +1,15 @@
 import type { ValuationInputs } from '@laneworth/core/valuation';
 import type { VehicleStyle } from '@laneworth/core/vehicles';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { addLookup, type Lookup, removeDuplicateLookups, updateLookup } from '../lib/history';
 import { useAppServices, useUserServices } from './use-services';
 
 const RECENT_MAKE_LIMIT = 4;
 
+/** Deferred, so that the lists under Vehicle Values do not delay its keystrokes. */
 export function useLookups(): readonly Lookup[] {
-  return useStore(useUserServices().history, (state) => state.lookups);
+  return useDeferredValue(useStore(useUserServices().history, (state) => state.lookups));
 }
 
 /** Adds a History entry on mount, and keeps its inputs equal to `inputs` while they are valid. */

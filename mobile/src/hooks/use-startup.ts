@@ -29,5 +29,10 @@ export function useStartup(adapters: Adapters): Startup {
   }, [adapters, queryClient]);
   useEffect(openServices, [openServices]);
 
-  return { queryClient, services, error, retry: openServices };
+  function retry(): void {
+    setError(null);
+    openServices();
+  }
+
+  return { queryClient, services, error, retry };
 }

@@ -1,3 +1,4 @@
+import { memoize } from '@laneworth/core/collections';
 import { LIGHT_PALETTE, type Palette } from '@laneworth/core/design';
 import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -14,12 +15,7 @@ export function usePalette(): Palette {
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (palette: Palette) => Styles,
 ): () => Styles {
-  const sheets = new Map<Palette, Styles>();
-  function getSheet(palette: Palette): Styles {
-    const sheet = sheets.get(palette) ?? StyleSheet.create(buildStyles(palette));
-    sheets.set(palette, sheet);
-    return sheet;
-  }
+  const getSheet = memoize((palette: Palette) => StyleSheet.create(buildStyles(palette)));
   return function useStyles() {
     return getSheet(usePalette());
   };

@@ -27,5 +27,4 @@ export const lookupText = {
   bodyFilter: 'Cab or body',
   powertrainFilter: 'Drive and engine',
   formatStyleCount: (count: number): string => formatCount(count, 'style'),
-  formatModelCount: (count: number): string => formatCount(count, 'model'),
 } as const;

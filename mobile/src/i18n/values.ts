@@ -4,6 +4,7 @@ export const valuesText = {
   title: 'Vehicle Values',
   market: 'Market',
   condition: 'Condition',
+  change: 'Change',
   changeStyle: 'Change style or year',
   otherYears: 'Year before and after',
   currentStyle: 'Current',

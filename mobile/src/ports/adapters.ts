@@ -12,6 +12,7 @@ import type { KeyValueStorage } from './storage';
 export interface Adapters {
   apiUrl: string;
   openSqlite: OpenSqlite;
+  deleteSqlite: (fileName: string) => Promise<void>;
   storage: KeyValueStorage;
   secrets: KeyValueStorage;
   crypto: CryptoProvider;

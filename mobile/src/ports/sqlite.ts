@@ -5,6 +5,7 @@ export interface SqliteConnection {
   execAsync: (sql: string) => Promise<void>;
   runAsync: (sql: string, parameters: SqlValue[]) => Promise<unknown>;
   getAllAsync: <Row>(sql: string, parameters: SqlValue[]) => Promise<Row[]>;
+  closeAsync: () => Promise<void>;
 }
 
 export type OpenSqlite = (fileName: string) => Promise<SqliteConnection>;

@@ -1,7 +1,6 @@
 import { toCalendarDate } from '@laneworth/core/calendar';
 import { listDistinct } from '@laneworth/core/collections';
 import { formatFigureKey } from '@laneworth/core/valuation';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { LookupRow } from '../components/history/LookupRow';
@@ -20,6 +19,7 @@ import { useUserServices } from '../hooks/use-services';
 import { commonText } from '../i18n/common';
 import { historyText } from '../i18n/history';
 import { HISTORY_LIMIT, type Lookup } from '../lib/history';
+import { pushRoute } from '../lib/navigation';
 import { createLookupHref } from '../lib/routes';
 
 function getLookupDate({ createdAt }: Lookup): string {
@@ -35,7 +35,7 @@ function LookupsByDay({ lookups }: { lookups: readonly Lookup[] }): ReactNode {
         title={historyText.emptyTitle}
         message={historyText.emptyMessage}
       >
-        <Button label={commonText.browse} onPress={() => router.push(createLookupHref())} />
+        <Button label={commonText.browse} onPress={() => pushRoute(createLookupHref())} />
       </MessageView>
     );
   }

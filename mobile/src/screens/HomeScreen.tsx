@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { DataStatus } from '../components/home/DataStatus';
@@ -19,6 +18,7 @@ import { useVinOpener } from '../hooks/use-vin';
 import { commonText } from '../i18n/common';
 import { homeText } from '../i18n/home';
 import { scannerText } from '../i18n/scanner';
+import { pushRoute } from '../lib/navigation';
 import { createLookupHref } from '../lib/routes';
 import { searchCatalog } from '../lib/search/search-catalog';
 import { SCANNER_HREF } from '../lib/vin/routes';
@@ -32,13 +32,13 @@ function HomeShortcuts(): ReactNode {
           size="large"
           icon="scan"
           label={scannerText.title}
-          onPress={() => router.push(SCANNER_HREF)}
+          onPress={() => pushRoute(SCANNER_HREF)}
         />
         <Button
           variant="secondary"
           icon="car-outline"
           label={commonText.browse}
-          onPress={() => router.push(createLookupHref())}
+          onPress={() => pushRoute(createLookupHref())}
         />
       </View>
       <SyncActivity />
@@ -55,7 +55,7 @@ function HomeSearch(): ReactNode {
 
   function openBestResult(): void {
     const [bestResult] = indexQuery.data ? searchCatalog(indexQuery.data, query) : [];
-    if (bestResult) router.push(createLookupHref(bestResult.target));
+    if (bestResult) pushRoute(createLookupHref(bestResult.target));
   }
 
   function renderBody(): ReactNode {

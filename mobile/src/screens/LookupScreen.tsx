@@ -1,7 +1,7 @@
 import type { Nameplate } from '@laneworth/core/vehicles';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Breadcrumb } from '../components/lookup/Breadcrumb';
 import { MakeStep } from '../components/lookup/MakeStep';
 import { ModelStep } from '../components/lookup/ModelStep';
@@ -13,6 +13,7 @@ import { QueryView } from '../components/ui/QueryView';
 import { Text } from '../components/ui/Text';
 import { SPACE } from '../constants/theme';
 import { useNameplates } from '../hooks/use-guide';
+import { useLookupOpener } from '../hooks/use-guide-navigation';
 import { lookupText } from '../i18n/lookup';
 import {
   filterNameplates,
@@ -23,7 +24,7 @@ import {
   type LookupPath,
   resolveLookupPath,
 } from '../lib/lookup/path';
-import { createLookupHref, type LookupTarget, parseLookupParams } from '../lib/routes';
+import { type LookupTarget, parseLookupParams } from '../lib/routes';
 import { listMatchingYears } from '../lib/search/match-nameplate';
 
 const Drilldown = memo(function Drilldown({
@@ -32,19 +33,13 @@ const Drilldown = memo(function Drilldown({
   vin,
   ...requestedPath
 }: LookupTarget & { nameplates: readonly Nameplate[] }): ReactNode {
+  const openLookup = useLookupOpener();
   const path = resolveLookupPath(nameplates, requestedPath);
   const step = getLookupStep(path);
 
   function openPath(changes: LookupPath): void {
     const nextPath = resolveLookupPath(nameplates, { ...path, ...changes });
-    Keyboard.dismiss();
-    router.push(
-      createLookupHref({
-        ...nextPath,
-        vin,
-        query: nextPath.model === path.model ? query : undefined,
-      }),
-    );
+    void openLookup({ ...nextPath, vin, query: nextPath.model === path.model ? query : undefined });
   }
 
   function renderStep({ year, make, model }: LookupPath): ReactNode {

@@ -1,12 +1,11 @@
 import { formatDollars } from '@laneworth/core/format';
 import { calculateValuation, getMatrix, type GuideEntry } from '@laneworth/core/valuation';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SaveFooter } from '../components/q-list/SaveFooter';
 import { Badge } from '../components/ui/Badge';
 import { Button } from '../components/ui/Button';
-import { IconButton } from '../components/ui/IconButton';
 import { layout } from '../components/ui/layout';
 import { Notice } from '../components/ui/Notice';
 import { PageScrollView, PushedPage } from '../components/ui/Page';
@@ -44,6 +43,8 @@ function VehicleValues({ entry, target }: { entry: GuideEntry; target: ValuesTar
   const [figureKey, setFigureKey] = usePreference('figureKey');
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [isHeroHidden, setIsHeroHidden] = useState(false);
+  // The figures paint first, and the controls under them one frame later.
+  const isPastFirstFrame = useDeferredValue(true, false);
   useLookupRecorder(style, vin, inputs);
 
   const valuation = useMemo(() => inputs && calculateValuation(entry, inputs), [entry, inputs]);
@@ -76,10 +77,11 @@ function VehicleValues({ entry, target }: { entry: GuideEntry; target: ValuesTar
         }
       >
         <VehicleIdentity vehicle={style} vin={vin}>
-          <IconButton
-            icon="swap-vertical"
-            tone="accent"
-            label={valuesText.changeStyle}
+          <Button
+            variant="plain"
+            size="small"
+            label={valuesText.change}
+            accessibilityLabel={valuesText.changeStyle}
             onPress={openStyleSheet}
           />
         </VehicleIdentity>
@@ -95,31 +97,35 @@ function VehicleValues({ entry, target }: { entry: GuideEntry; target: ValuesTar
         </HeroCard>
         <FigureSelector valuation={valuation} figureKey={figureKey} onSelect={setFigureKey} />
         <ValuationFields entry={entry} form={form} />
-        <OptionChecklist
-          options={entry.options}
-          selectedCodes={form.optionCodes}
-          onToggle={form.toggleOption}
-        />
-        <MatrixExpander matrix={matrix} />
-        <View style={layout.columns}>
-          <Button
-            variant="secondary"
-            size="small"
-            icon="grid-outline"
-            label={valuesText.allValues}
-            onPress={() => setOpenSheet('allValues')}
-            style={layout.fill}
-          />
-          <Button
-            variant="secondary"
-            size="small"
-            icon="help-circle-outline"
-            label={valuesText.conditionGuide}
-            onPress={() => setOpenSheet('conditions')}
-            style={layout.fill}
-          />
-        </View>
-        <ResearchActions styleId={style.id} vin={vin} inputs={inputs} />
+        {isPastFirstFrame && (
+          <>
+            <OptionChecklist
+              options={entry.options}
+              selectedCodes={form.optionCodes}
+              onToggle={form.toggleOption}
+            />
+            <MatrixExpander matrix={matrix} />
+            <View style={layout.columns}>
+              <Button
+                variant="secondary"
+                size="small"
+                icon="grid-outline"
+                label={valuesText.allValues}
+                onPress={() => setOpenSheet('allValues')}
+                style={layout.fill}
+              />
+              <Button
+                variant="secondary"
+                size="small"
+                icon="help-circle-outline"
+                label={valuesText.conditionGuide}
+                onPress={() => setOpenSheet('conditions')}
+                style={layout.fill}
+              />
+            </View>
+            <ResearchActions styleId={style.id} vin={vin} inputs={inputs} />
+          </>
+        )}
       </PageScrollView>
       <SaveFooter
         entry={entry}

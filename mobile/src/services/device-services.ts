@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isExpectedError } from '../lib/errors';
 import type { Adapters } from '../ports/adapters';
 import type { CrashReporter } from '../ports/crash-reporter';
+import type { GuideApi } from '../ports/guide-api';
 import type { Connectivity, NetworkMonitor } from '../ports/network';
 import { createHttpAccountsApi } from './api/accounts-api';
 import { createHttpGuideApi } from './api/guide-api';
@@ -11,6 +12,9 @@ import type { Guide } from './guide/guide-types';
 import { openGuide } from './guide/open-guide';
 import { openUserDatabase } from './q-list/storage/user-database';
 import { openSession, type SessionService } from './session';
+
+const GUIDE_FILE_NAME = 'guide.db';
+const SQLITE_CORRUPTION_PATTERN = /malformed|not a database/;
 
 /** The services that exist whoever is signed in. */
 export interface DeviceServices {
@@ -37,8 +41,24 @@ async function watchConnectivity(network: NetworkMonitor): Promise<StoreApi<Conn
   return store;
 }
 
+/** The guide is a copy of the server's data, so a corrupt file is replaced by the next sync. */
+async function openOrRecreateGuide(
+  { openSqlite, deleteSqlite, crypto }: Adapters,
+  api: GuideApi,
+): Promise<Guide> {
+  const connection = await openSqlite(GUIDE_FILE_NAME);
+  try {
+    return await openGuide({ connection, api, crypto });
+  } catch (error) {
+    if (!SQLITE_CORRUPTION_PATTERN.test(String(error))) throw error;
+    await connection.closeAsync();
+    await deleteSqlite(GUIDE_FILE_NAME);
+    return openGuide({ connection: await openSqlite(GUIDE_FILE_NAME), api, crypto });
+  }
+}
+
 export async function openDeviceServices(adapters: Adapters): Promise<DeviceServices> {
-  const { apiUrl, storage, secrets, crypto } = adapters;
+  const { apiUrl, storage, secrets } = adapters;
   const reportError = (error: unknown): void =>
     reportUnexpectedError(adapters.crashReporter, error);
 
@@ -54,11 +74,7 @@ export async function openDeviceServices(adapters: Adapters): Promise<DeviceServ
     storage,
     secrets,
   });
-  const guide = await openGuide({
-    connection: await adapters.openSqlite('guide.db'),
-    api: createHttpGuideApi(http),
-    crypto,
-  });
+  const guide = await openOrRecreateGuide(adapters, createHttpGuideApi(http));
   // Databases open one after the other: of two concurrent first opens, one may look empty.
   const userDatabase = await openUserDatabase(await adapters.openSqlite('user.db'));
   const connectivity = await watchConnectivity(adapters.network);

@@ -21,15 +21,15 @@ export async function openPersistentStore<State>(
   format: StoredFormat<State>,
   ownerId: string,
 ): Promise<StoreApi<State>> {
-  const store = createStore<State>()(
+  const name = getStorageKey(format, ownerId);
+  // Read here, because zustand ignores a failed read and would later overwrite the stored state.
+  const storedJson = await storage.getItem(name);
+  return createStore<State>()(
     persist(() => format.schema.parse({}), {
-      name: getStorageKey(format, ownerId),
+      name,
       version: format.version,
-      storage: createJSONStorage(() => storage),
+      storage: createJSONStorage(() => ({ ...storage, getItem: () => storedJson })),
       merge: (stored, defaults) => format.schema.safeParse(stored).data ?? defaults,
-      skipHydration: true,
     }),
   );
-  await store.persist.rehydrate();
-  return store;
 }

@@ -14,6 +14,9 @@ import { SubscriptionScreen } from '../../screens/account/SubscriptionScreen';
 /** Puts the tabs under a screen that a deep link opens. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+/** Swiping back from anywhere would compete with the chart's crosshair and the photo pager. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function DealerStack(): ReactNode {
   useAutomaticSync();
   const entitlement = useIsEntitled(useApprovedAccount().profile);
@@ -21,7 +24,7 @@ function DealerStack(): ReactNode {
     <QueryView query={entitlement}>
       {(isEntitled) =>
         isEntitled ? (
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack screenOptions={SCREEN_OPTIONS} />
         ) : (
           <SubscriptionScreen onChange={entitlement.refetch} />
         )

@@ -1,13 +1,14 @@
-import { formatMiles } from '@laneworth/core/format';
-import { getRegionName } from '@laneworth/core/regions';
-import { calculateMatrix, MILEAGE_NOT_ADJUSTED, MILEAGE_NOT_SET } from '@laneworth/core/valuation';
+import { calculateMatrix } from '@laneworth/core/valuation';
 import { formatModelName, formatStyleName } from '@laneworth/core/vehicles';
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
+import { useFigureCaveats } from '../../hooks/use-figure-caveats';
 import { useGuideEntry } from '../../hooks/use-guide';
 import { usePreference } from '../../hooks/use-preferences';
+import { useIsNarrow } from '../../hooks/use-theme';
+import { qListText } from '../../i18n/q-list';
 import { formatAmount } from '../../lib/amounts';
 import type { Lookup } from '../../lib/history';
+import { pushRoute } from '../../lib/navigation';
 import { createValuesHref } from '../../lib/routes';
 import { ListRow } from '../ui/ListRow';
 import { Amount } from '../vehicle/Amount';
@@ -17,16 +18,15 @@ import { VehicleSilhouette } from '../vehicle/VehicleSilhouette';
 export const LookupRow = memo(function LookupRow({ lookup }: { lookup: Lookup }): ReactNode {
   const { data: entry } = useGuideEntry(lookup.styleId);
   const [figureKey] = usePreference('figureKey');
+  const listCaveats = useFigureCaveats();
+  const isNarrow = useIsNarrow();
   if (!entry) return null;
 
   const { style } = entry;
-  const { mileage, state, vin } = lookup;
+  const { mileage, vin } = lookup;
   const { total } = calculateMatrix(entry, lookup, figureKey);
-  const details = [
-    formatStyleName(style),
-    `${mileage === null ? MILEAGE_NOT_SET : formatMiles(mileage)} · ${getRegionName(state)}`,
-  ];
-  if (mileage !== null && !entry.mileageRule) details.push(MILEAGE_NOT_ADJUSTED);
+  const details = [formatStyleName(style), qListText.formatInputs(lookup)];
+  details.push(...listCaveats(entry, mileage));
   if (vin) details.push(vin);
 
   return (
@@ -34,10 +34,12 @@ export const LookupRow = memo(function LookupRow({ lookup }: { lookup: Lookup })
       testID="lookup-row"
       title={formatModelName(style)}
       details={details}
-      leading={<VehicleSilhouette bodyStyle={style.bodyStyle} vehicleClass={style.class} />}
+      leading={
+        !isNarrow && <VehicleSilhouette bodyStyle={style.bodyStyle} vehicleClass={style.class} />
+      }
       trailing={<Amount amount={total} />}
       trailingLabel={formatAmount(total)}
-      onPress={() => router.push(createValuesHref({ styleId: style.id, vin, inputs: lookup }))}
+      onPress={() => pushRoute(createValuesHref({ styleId: style.id, vin, inputs: lookup }))}
     />
   );
 });

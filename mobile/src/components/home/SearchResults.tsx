@@ -1,11 +1,11 @@
 import { formatFigureKey, WHOLESALE_AVERAGE } from '@laneworth/core/valuation';
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useModelEntries } from '../../hooks/use-guide';
 import { commonText } from '../../i18n/common';
 import { homeText } from '../../i18n/home';
 import { filterEntriesByText, sortEntries } from '../../lib/lookup/style-list';
+import { pushRoute } from '../../lib/navigation';
 import { createLookupHref } from '../../lib/routes';
 import { searchCatalog, type SearchResult } from '../../lib/search/search-catalog';
 import type { SearchIndex } from '../../lib/search/search-index';
@@ -20,9 +20,10 @@ import { VehicleSilhouette } from '../vehicle/VehicleSilhouette';
 /** With more matches than this, the drilldown's chips are the quicker way. */
 const MAX_DIRECT_STYLE_COUNT = 6;
 
-function describeResult({ target, years, styleNames, missingYear }: SearchResult): string {
+function describeResult({ target, years, listStyleNames, missingYear }: SearchResult): string {
   if (target.make === undefined) return homeText.allMakes;
   if (target.model === undefined) return homeText.allModels;
+  const styleNames = listStyleNames?.() ?? [];
   const parts = styleNames.length > 0 ? [styleNames.join(' ')] : [];
   if (missingYear !== undefined) parts.push(homeText.formatNotSoldIn(missingYear));
   if (target.year === undefined)
@@ -43,7 +44,7 @@ function ResultRow({ result }: { result: SearchResult }): ReactNode {
         )
       }
       trailing={<Icon name="chevron-forward" tone="muted" size={18} />}
-      onPress={() => router.push(createLookupHref(target))}
+      onPress={() => pushRoute(createLookupHref(target))}
     />
   );
 }
@@ -94,7 +95,7 @@ export const SearchResults = memo(function SearchResults({
         <Button
           variant="secondary"
           label={commonText.browse}
-          onPress={() => router.push(createLookupHref())}
+          onPress={() => pushRoute(createLookupHref())}
         />
       </MessageView>
     );

@@ -1,5 +1,12 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  Fragment,
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useRef,
+} from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { lookupText } from '../../i18n/lookup';
 import type { LookupStep } from '../../lib/lookup/path';
@@ -14,14 +21,14 @@ interface StepListProps<Item> {
   /** Chips between the search field and the list. */
   filters?: ReactNode;
   header?: ReactElement;
+  /** A few hundred at most, so the list is not virtualized and never scrolls into a blank. */
   items: readonly Item[];
-  /** The items that fill a tall phone's screen. */
+  /** The items that fill a tall phone's screen. The rest render after the first frame. */
   visibleItemCount: number;
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
 }
 
-/** The search field, filters and list that every drilldown step has. */
 export function StepList<Item>({
   step,
   query,
@@ -34,11 +41,12 @@ export function StepList<Item>({
   getKey,
   renderItem,
 }: StepListProps<Item>): ReactNode {
-  const listRef = useRef<FlatList<Item>>(null);
+  const renderedCount = Math.max(visibleItemCount, useDeferredValue(items.length, 0));
+  const listRef = useRef<ScrollView>(null);
   const previousItemCount = useRef(items.length);
   useEffect(() => {
     if (items.length !== previousItemCount.current)
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+      listRef.current?.scrollTo({ y: 0, animated: false });
     previousItemCount.current = items.length;
   }, [items.length]);
 
@@ -53,20 +61,17 @@ export function StepList<Item>({
         />
       </View>
       {filters}
-      <FlatList
+      <ScrollView
         ref={listRef}
         testID={`${step}-list`}
-        data={items}
-        keyExtractor={getKey}
-        renderItem={({ item }) => renderItem(item)}
-        initialNumToRender={visibleItemCount}
-        maxToRenderPerBatch={visibleItemCount}
-        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        ListHeaderComponent={items.length > 0 ? header : null}
-        ListEmptyComponent={<NoMatches onShowAll={onShowAll} />}
-      />
+      >
+        {items.length > 0 ? header : <NoMatches onShowAll={onShowAll} />}
+        {items.slice(0, renderedCount).map((item) => (
+          <Fragment key={getKey(item)}>{renderItem(item)}</Fragment>
+        ))}
+      </ScrollView>
     </>
   );
 }

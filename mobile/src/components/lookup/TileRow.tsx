@@ -22,7 +22,7 @@ export function TileRow<Value extends string | number>({
     <View style={[layout.columns, layout.listItem]}>
       {Array.from({ length: columnCount }, (_, columnIndex) => {
         const value = values[columnIndex];
-        if (value === undefined) return <View key={columnIndex} style={styles.spacer} />;
+        if (value === undefined) return <View key={columnIndex} style={layout.emptyCell} />;
         return (
           <Touchable
             key={columnIndex}
@@ -42,6 +42,4 @@ export function TileRow<Value extends string | number>({
 
 const styles = StyleSheet.create({
   tile: { flex: 1, minHeight: 52, justifyContent: 'center', borderRadius: RADIUS.control },
-  // The padding equals a tile's border, which keeps the columns aligned.
-  spacer: { flex: 1, padding: 1 },
 });

@@ -2,12 +2,12 @@ import type { ListedSale } from '@laneworth/core/auctions';
 import { formatCalendarDate } from '@laneworth/core/calendar';
 import { formatDollars, formatMiles } from '@laneworth/core/format';
 import { formatModelName, formatStyleName, formatVehicleName } from '@laneworth/core/vehicles';
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROW_GAP, SPACE } from '../../constants/theme';
 import { useDefaultState } from '../../hooks/use-preferences';
 import { marketText } from '../../i18n/market';
+import { pushRoute } from '../../lib/navigation';
 import { createValuesHref } from '../../lib/routes';
 import { layout, useSurfaces } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -29,7 +29,7 @@ export const SaleRow = memo(function SaleRow({ sale }: { sale: ListedSale }): Re
         ', ',
       )}
       onPress={() =>
-        router.push(createValuesHref({ styleId, vin, inputs: { mileage, state, optionCodes: [] } }))
+        pushRoute(createValuesHref({ styleId, vin, inputs: { mileage, state, optionCodes: [] } }))
       }
       style={[surfaces.card, layout.listItem, styles.row]}
     >

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useIsNarrow } from '../../hooks/use-theme';
 import { saveText } from '../../i18n/q-list';
+import { pushRoute } from '../../lib/navigation';
 import { createSavedHref } from '../../lib/q-list/routes';
 import type { SavedItem } from '../../services/q-list/open-q-list';
 import { Button } from '../ui/Button';
@@ -15,7 +15,7 @@ export function AfterSaveActions({ saved }: { saved: SavedItem }): ReactNode {
 
   function openSavedVehicle(): void {
     setIsAdding(false);
-    router.push(createSavedHref(saved.item.id));
+    pushRoute(createSavedHref(saved.item.id));
   }
 
   return (

@@ -19,6 +19,8 @@ const LABEL_VARIANTS = { small: 'label', medium: 'strong', large: 'section' } as
 
 export interface ButtonProps {
   label: string;
+  /** What a screen reader announces, where `label` alone is too short. */
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: keyof typeof LABEL_TONES;
   size?: keyof typeof LABEL_VARIANTS;
@@ -30,6 +32,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel,
   onPress,
   variant = 'primary',
   size = 'medium',
@@ -43,7 +46,7 @@ export function Button({
   const tone = LABEL_TONES[variant];
   return (
     <Touchable
-      label={label}
+      label={accessibilityLabel ?? label}
       onPress={() => onPress()}
       disabled={isBusy || isDisabled}
       aria-busy={isBusy}

@@ -16,14 +16,14 @@ interface ChipProps {
   isMenu?: boolean;
 }
 
-export function Chip({ text, onPress, isSelected, label = text, isMenu }: ChipProps): ReactNode {
+export function Chip({ text, onPress, isSelected, label, isMenu }: ChipProps): ReactNode {
   const surfaces = useSurfaces();
   const role = isSelected === undefined ? 'button' : 'checkbox';
   const restingTone = isMenu ? 'accent' : 'text';
   const tone = isSelected ? 'onAccent' : restingTone;
   return (
     <Touchable
-      label={label}
+      label={label ?? text}
       role={role}
       aria-checked={isSelected}
       onPress={() => onPress()}

@@ -8,7 +8,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE } from '../../constants/theme';
+import { HEADER_HEIGHT, SPACE } from '../../constants/theme';
 import { commonText } from '../../i18n/common';
 import { IconButton } from './IconButton';
 import { layout, useSurfaces } from './layout';
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     paddingLeft: SPACE.xs,
     paddingRight: SPACE.md,
   },

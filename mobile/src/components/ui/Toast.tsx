@@ -2,7 +2,14 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { MAX_CONTENT_WIDTH, RADIUS, ROW_GAP, SPACE, type StatusTone } from '../../constants/theme';
+import {
+  HEADER_HEIGHT,
+  MAX_CONTENT_WIDTH,
+  RADIUS,
+  ROW_GAP,
+  SPACE,
+  type StatusTone,
+} from '../../constants/theme';
 import { usePalette } from '../../hooks/use-theme';
 import { getErrorMessage } from '../../lib/errors';
 import { Icon } from './Icon';
@@ -26,7 +33,7 @@ function ToastCard({
   isVisible,
   props: { tone },
 }: ToastConfigParams<{ tone: StatusTone }>): ReactNode {
-  const stripe = { borderLeftColor: usePalette()[tone] };
+  const stripe = { borderColor: usePalette()[tone] };
   return (
     <View
       role="status"
@@ -47,7 +54,7 @@ export function ToastHost(): ReactNode {
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={useSafeAreaInsets().top + SPACE.sm}
+      topOffset={useSafeAreaInsets().top + HEADER_HEIGHT + SPACE.sm}
       visibilityTime={TOAST_DURATION_MS}
     />
   );

@@ -10,6 +10,8 @@ export const layout = StyleSheet.create({
   wrappingRow: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: SPACE.sm },
   /** Children of equal height, side by side. */
   columns: { flexDirection: 'row', gap: SPACE.sm },
+  /** The padding equals a card's border, which keeps the columns aligned. */
+  emptyCell: { flex: 1, padding: 1 },
   targetRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -41,7 +41,7 @@ export function AllValuesSheet({
 
   function renderCell(key: FigureKey): ReactNode {
     const figureIndex = getFigureIndex(key);
-    if (figureIndex < 0) return <View key={key.market} style={layout.fill} />;
+    if (figureIndex < 0) return <View key={key.market} style={layout.emptyCell} />;
     const matrix = valuation && getMatrix(valuation, key);
     return (
       <Touchable

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { historyReportText } from '../../i18n/history-report';
 import { marketText } from '../../i18n/market';
 import { valuesText } from '../../i18n/values';
 import { createVehicleSalesHref } from '../../lib/market/routes';
+import { pushRoute } from '../../lib/navigation';
 import { createTrendHref, type ValuesTarget } from '../../lib/routes';
 import { createHistoryReportHref } from '../../lib/vin/routes';
 import { ActionTile } from '../ui/ActionTile';
@@ -17,17 +17,17 @@ export function ResearchActions({ styleId, vin, inputs }: ValuesTarget): ReactNo
       <ActionTile
         icon="trending-up"
         label={valuesText.trend}
-        onPress={() => router.push(createTrendHref(styleId))}
+        onPress={() => pushRoute(createTrendHref(styleId))}
       />
       <ActionTile
         icon="stats-chart-outline"
         label={marketText.auctionSales}
-        onPress={() => router.push(createVehicleSalesHref({ styleId, mileage }))}
+        onPress={() => pushRoute(createVehicleSalesHref({ styleId, mileage }))}
       />
       <ActionTile
         icon="document-text-outline"
         label={historyReportText.title}
-        onPress={() => router.push(createHistoryReportHref({ styleId, vin }))}
+        onPress={() => pushRoute(createHistoryReportHref({ styleId, vin }))}
       />
     </View>
   );

@@ -11,6 +11,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAlternatives } from '../../hooks/use-alternatives';
+import { useFigureCaveats } from '../../hooks/use-figure-caveats';
 import { valuesText } from '../../i18n/values';
 import { formatAmount } from '../../lib/amounts';
 import { createValuesHref } from '../../lib/routes';
@@ -41,6 +42,7 @@ export function StyleSwitchSheet({
   onClose,
 }: StyleSwitchSheetProps): ReactNode {
   const alternativesQuery = useAlternatives(entry.style);
+  const listCaveats = useFigureCaveats();
   const currentTotal = calculateMatrix(entry, inputs, figureKey).total;
 
   function openEntry({ style }: GuideEntry): void {
@@ -70,7 +72,7 @@ export function StyleSwitchSheet({
             ? formatSeriesAndBody(style)
             : `${style.year} ${formatSeriesAndBody(style)}`
         }
-        details={[formatPowertrain(style)]}
+        details={[formatPowertrain(style), ...listCaveats(alternative, inputs.mileage)]}
         isHighlighted={isCurrent}
         trailingLabel={
           difference === null

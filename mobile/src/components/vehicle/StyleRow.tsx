@@ -1,10 +1,9 @@
 import type { GuideEntry } from '@laneworth/core/valuation';
 import { formatPowertrain, formatSeriesAndBody } from '@laneworth/core/vehicles';
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
+import { useEntryOpener } from '../../hooks/use-guide-navigation';
 import { formatAmount } from '../../lib/amounts';
 import { getWholesaleAverage } from '../../lib/lookup/style-list';
-import { createValuesHref } from '../../lib/routes';
 import { ListRow } from '../ui/ListRow';
 import { Amount } from './Amount';
 
@@ -16,6 +15,7 @@ export const StyleRow = memo(function StyleRow({
   entry: GuideEntry;
   vin?: string | null;
 }): ReactNode {
+  const openEntry = useEntryOpener();
   const { style } = entry;
   const amount = getWholesaleAverage(entry);
   return (
@@ -25,7 +25,7 @@ export const StyleRow = memo(function StyleRow({
       details={[formatPowertrain(style)]}
       trailing={<Amount amount={amount} />}
       trailingLabel={formatAmount(amount)}
-      onPress={() => router.push(createValuesHref({ styleId: style.id, vin }))}
+      onPress={() => openEntry(entry, { vin })}
     />
   );
 });

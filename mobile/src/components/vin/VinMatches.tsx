@@ -1,6 +1,5 @@
 import type { GuideEntry } from '@laneworth/core/valuation';
 import type { VehicleStyle } from '@laneworth/core/vehicles';
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ROW_GAP, SPACE } from '../../constants/theme';
@@ -10,6 +9,7 @@ import { commonText } from '../../i18n/common';
 import { vinText } from '../../i18n/vin';
 import { formatAmount } from '../../lib/amounts';
 import { getWholesaleAverage, sortEntries } from '../../lib/lookup/style-list';
+import { pushRoute } from '../../lib/navigation';
 import { createValuesHref } from '../../lib/routes';
 import {
   formatSharedFields,
@@ -85,7 +85,7 @@ export function VinMatches({
         isHighlighted={isPrevious}
         trailing={<Amount amount={amount} />}
         trailingLabel={formatAmount(amount)}
-        onPress={() => router.push(createValuesHref({ styleId: style.id, vin }))}
+        onPress={() => pushRoute(createValuesHref({ styleId: style.id, vin }))}
       />
     );
   }

@@ -1,5 +1,5 @@
 import { compareNames, listDistinct } from '@laneworth/core/collections';
-import { getFigureIndex, type GuideEntry, WHOLESALE_AVERAGE } from '@laneworth/core/valuation';
+import { type GuideEntry, WHOLESALE_AVERAGE_INDEX } from '@laneworth/core/valuation';
 import { getSilhouette, type Silhouette, type VehicleStyle } from '@laneworth/core/vehicles';
 import { filterByText } from '../search/text-filter';
 
@@ -10,7 +10,6 @@ export type FacetSelection = Partial<Record<Facet, string>>;
 /** A series heading, or a style. */
 export type StyleListItem = string | GuideEntry;
 
-const WHOLESALE_AVERAGE_INDEX = getFigureIndex(WHOLESALE_AVERAGE);
 const CAB_ORDER: readonly Silhouette[] = ['regularCab', 'extendedCab', 'crewCab'];
 const DRIVE_ORDER = ['FWD', 'RWD', '2WD', 'AWD', '4WD'];
 

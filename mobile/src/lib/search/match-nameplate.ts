@@ -25,7 +25,8 @@ export interface NameplateMatch {
   years: readonly number[];
   /** The words that matched a series or a configuration. */
   styleQuery: string;
-  styleNames: readonly string[];
+  /** Computed on demand, since only the few results that are shown need them. */
+  listStyleNames: () => string[];
 }
 
 function matchField(
@@ -46,6 +47,16 @@ function matchField(
     score: FIELD_WEIGHTS[field] * quality,
     names: names.filter(([name]) => token.get(name)?.quality === quality),
   };
+}
+
+function hasMatch(
+  { make, model, series, configurations }: Nameplate,
+  token: TokenMatches,
+): boolean {
+  const isMatched = (entry: NameWithYears): boolean => token.has(entry[0]);
+  return (
+    token.has(make) || token.has(model) || series.some(isMatched) || configurations.some(isMatched)
+  );
 }
 
 function matchToken(nameplate: Nameplate, token: TokenMatches): FieldMatch | undefined {
@@ -84,21 +95,17 @@ export function matchNameplate(
   tokens: readonly TokenMatches[],
   queryYear?: number,
 ): NameplateMatch | null {
-  const matches: FieldMatch[] = [];
-  for (const token of tokens) {
-    const match = matchToken(nameplate, token);
-    if (!match) return null;
-    matches.push(match);
-  }
+  if (!tokens.every((token) => hasMatch(nameplate, token))) return null;
+  const matches = tokens.flatMap((token) => matchToken(nameplate, token) ?? []);
 
   const modelText = matches
     .filter(({ field }) => field === 'model')
     .map(({ spelling }) => spelling)
     .join('');
   const modelCoverage =
-    modelText === ''
-      ? 0
-      : Math.min(1, modelText.length / parseName(nameplate.model).compact.length);
+    modelText === '' ? 0 : modelText.length / parseName(nameplate.model).compact.length;
+  // In "15 f150", two words cannot both stand for the 150.
+  if (modelCoverage > 1) return null;
   const modelScore = modelCoverage === 1 ? FULL_MODEL_SCORE : MODEL_COVERAGE_WEIGHT * modelCoverage;
   const styleMatches = matches.filter(
     ({ field }) => field === 'series' || field === 'configuration',
@@ -110,7 +117,7 @@ export function matchNameplate(
       styleMatches.every(({ names }) => names.some(([, years]) => years.includes(year))),
     ),
     styleQuery: styleMatches.map(({ spelling }) => spelling).join(' '),
-    styleNames: pickStyleNames(styleMatches, tokens, queryYear),
+    listStyleNames: () => pickStyleNames(styleMatches, tokens, queryYear),
   };
 }
 

@@ -1,3 +1,4 @@
+import { memoize } from '@laneworth/core/collections';
 import { distance } from 'fastest-levenshtein';
 import { TOKEN_ALIASES } from './aliases';
 
@@ -21,24 +22,19 @@ export interface NameMatch {
   spelling: string;
 }
 
-/** Holds catalog names only, so its size is bounded by the catalog. */
-const parsedNames = new Map<string, ParsedName>();
-
 function removeAccents(text: string): string {
   return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 }
 
-export function parseName(name: string): ParsedName {
-  const cached = parsedNames.get(name);
-  if (cached) return cached;
+/** Takes catalog names only, which bounds the size of its cache. */
+export const parseName = memoize((name: string): ParsedName => {
   const parsed = { compact: '', boundaries: [0] };
   for (const word of removeAccents(name).match(WORD_PATTERN) ?? []) {
     parsed.compact += word.toLowerCase();
     parsed.boundaries.push(parsed.compact.length);
   }
-  parsedNames.set(name, parsed);
   return parsed;
-}
+});
 
 /** "’19 F-150, 5.0L" becomes ["19", "f150", "5.0l"]. */
 export function tokenizeQuery(query: string): string[] {

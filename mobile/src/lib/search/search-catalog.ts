@@ -1,3 +1,4 @@
+import { listDistinct } from '@laneworth/core/collections';
 import { FIRST_MODEL_YEAR, type Nameplate } from '@laneworth/core/vehicles';
 import type { LookupTarget } from '../routes';
 import { matchNameplate, type TokenMatches } from './match-nameplate';
@@ -19,7 +20,8 @@ export interface SearchResult {
   nameplate?: Nameplate;
   /** Ascending. */
   years: readonly number[];
-  styleNames: readonly string[];
+  /** The series and configurations that the query named. */
+  listStyleNames?: () => string[];
   isModelMatched: boolean;
   /** The year in the query, where this vehicle was not sold in it. */
   missingYear?: number;
@@ -46,7 +48,17 @@ function removeAt<Item>(items: readonly Item[], removedIndex: number): Item[] {
 }
 
 function listInterpretations(index: SearchIndex, words: readonly string[]): Interpretation[] {
-  const tokens = words.map((word) => matchNames(index.names, word));
+  // One letter alone starts a word of nearly every model's series, so makes take precedence.
+  const isOneLetter = /^[a-z]$/.test(words.join(' '));
+  const makeMatches = isOneLetter
+    ? matchNames(
+        index.makes.map(({ make }) => make),
+        words.join(),
+      )
+    : null;
+  const tokens = makeMatches?.size
+    ? [makeMatches]
+    : words.map((word) => matchNames(index.names, word));
   const withYear = words.flatMap((word, wordIndex) => {
     const year = index.years.find((candidate) =>
       [String(candidate), String(candidate).slice(2)].includes(word),
@@ -69,7 +81,6 @@ function searchYears(index: SearchIndex, words: readonly string[]): SearchResult
   return years.reverse().map((year) => ({
     target: { year },
     years: [year],
-    styleNames: [],
     isModelMatched: false,
     score: MAKE_RESULT_WEIGHT,
   }));
@@ -85,12 +96,20 @@ function searchMakes(index: SearchIndex, { year, tokens }: Interpretation): Sear
       (sum, quality) => sum + quality * MAKE_RESULT_WEIGHT,
       getPopularityScore(item),
     );
-    return { target: { year, make }, years, styleNames: [], isModelMatched: false, score };
+    return { target: { year, make }, years, isModelMatched: false, score };
   });
 }
 
+/** The nameplates that the token with the fewest names matches. No other can match them all. */
+function listCandidates(index: SearchIndex, tokens: readonly TokenMatches[]): Nameplate[] {
+  const rarestToken = tokens.reduce((rarest, token) => (token.size < rarest.size ? token : rarest));
+  return listDistinct(
+    [...rarestToken.keys()].flatMap((name) => index.nameplatesByName.get(name) ?? []),
+  );
+}
+
 function searchNameplates(index: SearchIndex, { year, tokens }: Interpretation): SearchResult[] {
-  return index.nameplates.flatMap((nameplate) => {
+  return listCandidates(index, tokens).flatMap((nameplate) => {
     if (year !== undefined && !nameplate.years.includes(year)) return [];
     const match = matchNameplate(nameplate, tokens, year);
     if (!match) return [];

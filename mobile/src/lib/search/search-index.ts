@@ -1,4 +1,4 @@
-import { listDistinct } from '@laneworth/core/collections';
+import { getOrCreate, groupBy, listDistinct } from '@laneworth/core/collections';
 import type { Nameplate } from '@laneworth/core/vehicles';
 import { parseName } from './name-matching';
 
@@ -10,7 +10,7 @@ export interface IndexedMake {
 }
 
 export interface SearchIndex {
-  nameplates: readonly Nameplate[];
+  nameplatesByName: ReadonlyMap<string, readonly Nameplate[]>;
   makes: readonly IndexedMake[];
   /** Ascending. */
   years: readonly number[];
@@ -23,25 +23,24 @@ function mergeYears(items: readonly { years: readonly number[] }[]): number[] {
 }
 
 function indexMakes(nameplates: readonly Nameplate[]): IndexedMake[] {
-  return listDistinct(nameplates.map(({ make }) => make)).map((make) => {
-    const models = nameplates.filter((nameplate) => nameplate.make === make);
-    return {
-      make,
-      years: mergeYears(models),
-      styleCount: models.reduce((sum, model) => sum + model.styleCount, 0),
-    };
-  });
+  return [...groupBy(nameplates, ({ make }) => make)].map(([make, models]) => ({
+    make,
+    years: mergeYears(models),
+    styleCount: models.reduce((sum, model) => sum + model.styleCount, 0),
+  }));
 }
 
 export function buildSearchIndex(nameplates: readonly Nameplate[]): SearchIndex {
-  const names = new Set<string>();
-  for (const { make, model, series, configurations } of nameplates) {
-    names.add(make).add(model);
-    for (const [name] of series) names.add(name);
-    for (const [name] of configurations) names.add(name);
+  const nameplatesByName = new Map<string, Nameplate[]>();
+  for (const nameplate of nameplates) {
+    const { make, model, series, configurations } = nameplate;
+    const styleNames = [...series, ...configurations].map((entry) => entry[0]);
+    for (const name of [make, model, ...styleNames])
+      getOrCreate(nameplatesByName, name, () => []).push(nameplate);
   }
+  const names = [...nameplatesByName.keys()];
   // Parsing now keeps the first keystroke as fast as the later ones.
   for (const name of names) parseName(name);
   const makes = indexMakes(nameplates);
-  return { nameplates, makes, years: mergeYears(makes), names: [...names] };
+  return { nameplatesByName, names, makes, years: mergeYears(makes) };
 }

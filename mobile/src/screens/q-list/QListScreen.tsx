@@ -1,5 +1,4 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { type ReactNode, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { DeleteItemsDialog } from '../../components/q-list/DeleteItemsDialog';
@@ -19,6 +18,7 @@ import { useCsvSharing, useQListRows } from '../../hooks/use-q-list';
 import { useRowSelection } from '../../hooks/use-row-selection';
 import { commonText } from '../../i18n/common';
 import { qListText } from '../../i18n/q-list';
+import { pushRoute } from '../../lib/navigation';
 import {
   type QListRow,
   searchRows,
@@ -148,7 +148,7 @@ export function QListScreen(): ReactNode {
               title={qListText.emptyTitle}
               message={qListText.emptyMessage}
             >
-              <Button label={commonText.browse} onPress={() => router.push(createLookupHref())} />
+              <Button label={commonText.browse} onPress={() => pushRoute(createLookupHref())} />
             </MessageView>
           </PageScrollView>
         )}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { DeleteItemsDialog } from '../../components/q-list/DeleteItemsDialog';
 import { MediaSection } from '../../components/q-list/media/MediaSection';
@@ -19,6 +18,7 @@ import { AmountDifference } from '../../components/vehicle/Amount';
 import { VehicleIdentity } from '../../components/vehicle/VehicleIdentity';
 import { useTodayTotal } from '../../hooks/use-q-list';
 import { qListText, revalueText, savedText } from '../../i18n/q-list';
+import { pushRoute } from '../../lib/navigation';
 import type { QListRow } from '../../lib/q-list/rows';
 import { createValuesHref } from '../../lib/routes';
 import type { SavedItem } from '../../services/q-list/open-q-list';
@@ -78,7 +78,7 @@ function SavedVehicle({ saved }: { saved: SavedItem }): ReactNode {
           variant="secondary"
           icon="open-outline"
           label={savedText.openValues}
-          onPress={() => router.push(createValuesHref(row))}
+          onPress={() => pushRoute(createValuesHref(row))}
         />
         <EarlierSnapshots snapshots={earlierSnapshots} />
       </PageScrollView>

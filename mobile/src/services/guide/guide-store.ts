@@ -8,8 +8,17 @@ import type { GuideStatus } from './guide-types';
 import { activateParts, deleteParts } from './part-storage';
 import { type CurrentValues, writeCurrentValues } from './value-pages';
 
-/** A sync writes in bulk, and this needs a quarter of the default's I/O calls. */
-const PAGE_BYTES = 16 * 1024;
+/**
+ * A sync writes in bulk: large pages need fewer I/O calls, and a write-ahead log copies no old
+ * pages. The app has one connection, so it keeps the file lock instead of taking it for each query.
+ */
+const CONNECTION_PRAGMAS = `
+  pragma page_size = 16384;
+  pragma locking_mode = exclusive;
+  pragma journal_mode = wal;
+  pragma synchronous = normal;
+  pragma wal_autocheckpoint = 512;
+  pragma journal_size_limit = 8388608`;
 
 export interface GuideState {
   header: VersionHeader;
@@ -48,7 +57,7 @@ export function toGuideStatus({ header, hasHistory }: GuideState): GuideStatus {
 }
 
 export async function openGuideStore(connection: SqliteConnection): Promise<GuideStore> {
-  await connection.execAsync(`pragma page_size = ${PAGE_BYTES}`);
+  await connection.execAsync(CONNECTION_PRAGMAS);
   const database = await openDeviceDatabase(connection, GUIDE_MIGRATIONS);
   const [row] = await database.queryRows<{ content: string }>('select content from guide_state');
   const runWithVersionLock = pLimit(1);
@@ -87,8 +96,9 @@ export async function openGuideStore(connection: SqliteConnection): Promise<Guid
           }
         });
         state = null;
-        // Deleted rows stay readable in the file's free pages until it is rewritten.
+        // Deleted rows stay readable in the free pages and the log until both are rewritten.
         await database.runStatement('vacuum');
+        await database.queryRows('pragma wal_checkpoint(truncate)');
       }),
   };
 }

@@ -18,7 +18,7 @@ interface SyncService {
   getGzipContent: (hash: string) => Promise<Buffer>;
 }
 
-/** Both caches are keyed by content hash, so a publication by another process invalidates nothing. */
+/** The caches are keyed by content hash, so a publication by another process invalidates nothing. */
 export function createSyncService(db: Database): SyncService {
   // Without `ignoreFetchAbort`, evicting an entry that is still loading rejects its requests.
   const manifests = new LRUCache<string, Manifest>({
@@ -32,13 +32,21 @@ export function createSyncService(db: Database): SyncService {
     ignoreFetchAbort: true,
     fetchMethod: (hash) => findGzipContent(db, hash),
   });
+  const deltas = new LRUCache<string, SyncDelta>({ max: MAX_CACHED_MANIFESTS });
+
+  function getCachedDelta(base: Manifest | null, target: Manifest): SyncDelta {
+    const key = `${base?.dataVersion}..${target.dataVersion}`;
+    const delta = deltas.get(key) ?? computeSyncDelta(base, target);
+    deltas.set(key, delta);
+    return delta;
+  }
 
   return {
     async getDelta(since) {
       const { data: baseVersion } = sha256Schema.safeParse(since);
       const base = baseVersion === undefined ? undefined : await manifests.fetch(baseVersion);
       const target = await manifests.fetch(await getCurrentVersion(db));
-      return computeSyncDelta(base ?? null, target ?? (await getCurrentManifest(db)));
+      return getCachedDelta(base ?? null, target ?? (await getCurrentManifest(db)));
     },
 
     async getGzipContent(hash) {

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { memo, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/use-theme';
 import { qListText } from '../../../i18n/q-list';
+import { pushRoute } from '../../../lib/navigation';
 import { createSavedHref } from '../../../lib/q-list/routes';
 import type { QListRow } from '../../../lib/q-list/rows';
 import { Icon } from '../../ui/Icon';
@@ -52,7 +52,7 @@ export const SwipeableRow = memo(function SwipeableRow({
   }
 
   function openRow(): void {
-    if (!isSwipingRef.current) router.push(createSavedHref(row.id));
+    if (!isSwipingRef.current) pushRoute(createSavedHref(row.id));
   }
 
   function requestDeletion(): void {

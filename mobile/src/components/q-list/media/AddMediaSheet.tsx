@@ -1,8 +1,8 @@
 import { LIMIT_MESSAGES, MAX_MEDIA_PER_ITEM, type MediaKind } from '@laneworth/core/q-list';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { mediaText } from '../../../i18n/q-list';
+import { pushRoute } from '../../../lib/navigation';
 import { createCaptureHref } from '../../../lib/q-list/routes';
 import type { SavedItem } from '../../../services/q-list/open-q-list';
 import { Button } from '../../ui/Button';
@@ -30,7 +30,7 @@ interface AddMediaSheetProps {
 export function AddMediaSheet({ saved, kind, onProceed, onClose }: AddMediaSheetProps): ReactNode {
   function openCamera(): void {
     onProceed();
-    router.push(createCaptureHref(saved.item.id, kind));
+    pushRoute(createCaptureHref(saved.item.id, kind));
   }
 
   return (

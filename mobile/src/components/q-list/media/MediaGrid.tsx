@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, type StatusTone } from '../../../constants/theme';
 import { useIsNarrow, usePalette } from '../../../hooks/use-theme';
 import { mediaText } from '../../../i18n/q-list';
+import { pushRoute } from '../../../lib/navigation';
 import type { MediaRecord, UploadState } from '../../../lib/q-list/records';
 import { createViewerHref } from '../../../lib/q-list/routes';
 import { Badge } from '../../ui/Badge';
@@ -39,7 +39,7 @@ function MediaTile({ record, name }: { record: MediaRecord; name: string }): Rea
   return (
     <Touchable
       label={`${name}, ${mediaText.uploadStates[uploadState]}`}
-      onPress={() => router.push(createViewerHref(media))}
+      onPress={() => pushRoute(createViewerHref(media))}
       style={[useSurfaces().card, styles.tile]}
     >
       <MediaThumbnail

@@ -1,13 +1,12 @@
 import { compareNames, groupBy, rankByFrequency } from '@laneworth/core/collections';
 import { FIGURE_COUNT, NO_VALUE } from '@laneworth/core/sync';
-import { getFigureIndex, WHOLESALE_AVERAGE } from '@laneworth/core/valuation';
+import { WHOLESALE_AVERAGE_INDEX } from '@laneworth/core/valuation';
 import type { VehicleClass } from '@laneworth/core/vehicles';
 import type { ModelSummary } from '../guide-types';
 import type { ActiveVersion } from './entries';
 import { selectStyles } from './style-query';
 
 const MODEL_JSON = 'json_array(number, model, details ->> 0, details ->> 1)';
-const WHOLESALE_AVERAGE_INDEX = getFigureIndex(WHOLESALE_AVERAGE);
 
 type ModelRow = [styleNumber: number, model: string, vehicleClass: VehicleClass, bodyStyle: string];
 
