@@ -53,5 +53,7 @@ export function launchPhoneBrowser(
     executablePath: findChromium(),
     viewport: PHONE_VIEWPORT,
     ...options,
+    // Headless Chromium emulates a GPU on the CPU, which is slower than drawing without one.
+    args: ['--disable-gpu', ...(options?.args ?? [])],
   });
 }

@@ -1,6 +1,7 @@
 import { findMileageAnomaly, getExpectedMileage, type GuideEntry } from '@laneworth/core/valuation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDebouncedValue } from '../../hooks/use-debounced-value';
 import type { ValuationForm } from '../../hooks/use-valuation-form';
 import { valuesText } from '../../i18n/values';
 import { REGION_CHOICES } from '../../lib/choices';
@@ -10,6 +11,7 @@ import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 const MAX_MILEAGE_TEXT_LENGTH = 20;
+const ANOMALY_DELAY_MS = 800;
 
 interface ValuationFieldsProps {
   entry: GuideEntry;
@@ -19,7 +21,8 @@ interface ValuationFieldsProps {
 export function ValuationFields({ entry, form }: ValuationFieldsProps): ReactNode {
   const expectedMileage =
     entry.valueDate === null ? null : getExpectedMileage(entry.style, entry.valueDate);
-  const mileage = form.inputs?.mileage ?? null;
+  // Debounced, since every reading looks too low while its first digits are typed.
+  const mileage = useDebouncedValue(form.inputs?.mileage ?? null, ANOMALY_DELAY_MS);
   const anomaly =
     mileage !== null && expectedMileage !== null && findMileageAnomaly(mileage, expectedMileage);
   return (
