@@ -43,7 +43,7 @@ export function createSessionLookup(
     text: `select auth_user.id, email, status as "profileStatus", expires_at as "expiresAt"
       from ${table} join auth_user on auth_user.id = user_id
         left join profile on auth_user_id = user_id
-      where token = $1 and expires_at > now()`,
+      where token = $1 and expires_at > $2`,
   };
 
   return async (signedToken) => {
@@ -51,7 +51,7 @@ export function createSessionLookup(
     if (token === null) return null;
     const { rows } = await pool.query<SessionUser & { expiresAt: Date }>({
       ...selectStatement,
-      values: [token],
+      values: [token, new Date()],
     });
     if (!rows[0]) return null;
 
