@@ -27,6 +27,8 @@ const adapters: Adapters = {
   scanner: browserScanner,
   media: browserMedia,
   crashReporter: { recordError: console.error },
+  // A first `npm run dev` is still publishing history when the app opens.
+  syncIntervalMs: __DEV__ ? 30_000 : undefined,
   billing: localBilling,
   SignInAccessory: TestLogins,
 };

@@ -144,3 +144,13 @@ test.describe('with values three days old', () => {
     await expect(getHeroFigure(page)).toHaveText('No value published');
   });
 });
+
+test.describe('with a seven-digit value', () => {
+  test.use({ guideData: { ...TEST_GUIDE, values: [createValueRow(ACCORD.id, 0, 3_000_000)] } });
+
+  test('a tile keeps its figure on one line at 320 px', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await page.goto(ACCORD_LINK);
+    await expect(page.getByRole('radio').getByText('$3,000,000')).toHaveCSS('height', '22px');
+  });
+});

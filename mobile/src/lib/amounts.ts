@@ -21,3 +21,8 @@ export function formatAmountRange(range: { low: number; high: number } | null): 
 export function formatAxisDollars(amount: number): string {
   return amount < 1_000_000 ? formatDollars(amount) : `$${amount / 1_000_000}M`;
 }
+
+/** Seven digits need a smaller type size to stay on one line of a small phone. */
+export function isLongAmount(amount: number): boolean {
+  return amount >= 1_000_000;
+}

@@ -20,6 +20,8 @@ export interface Adapters {
   scanner: ScannerAdapters;
   media: MediaAdapters;
   crashReporter: CrashReporter;
+  /** The time between syncs while the app stays open. The default is 15 minutes. */
+  syncIntervalMs?: number;
   /** Without it, approval alone gives access. */
   billing?: Billing;
   /** Rendered below the sign-in button. */

@@ -13,7 +13,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROW_GAP, SPACE } from '../../constants/theme';
 import { valuesText } from '../../i18n/values';
-import { formatAmount, NO_FIGURE } from '../../lib/amounts';
+import { formatAmount, isLongAmount, NO_FIGURE } from '../../lib/amounts';
 import { useSurfaces } from '../ui/layout';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
@@ -30,6 +30,8 @@ interface FigureSelectorProps {
 export function FigureSelector({ valuation, figureKey, onSelect }: FigureSelectorProps): ReactNode {
   const surfaces = useSurfaces();
   const { market } = figureKey;
+  const hasLongAmount = valuation?.matrices.some(({ total }) => isLongAmount(total ?? 0));
+  const figureVariant = hasLongAmount ? 'figure' : 'title';
 
   function renderTile(condition: Condition): ReactNode {
     const isSelected = condition === figureKey.condition;
@@ -47,7 +49,7 @@ export function FigureSelector({ valuation, figureKey, onSelect }: FigureSelecto
         <Text variant="label" tone={isSelected ? 'accent' : 'muted'}>
           {CONDITION_LABELS[condition]}
         </Text>
-        <Text variant={matrix?.total === null ? 'label' : 'title'}>{figure}</Text>
+        <Text variant={matrix?.total === null ? 'label' : figureVariant}>{figure}</Text>
       </Touchable>
     );
   }

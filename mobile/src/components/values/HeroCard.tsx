@@ -13,6 +13,7 @@ import { ROW_GAP, SPACE } from '../../constants/theme';
 import { useIsNarrow } from '../../hooks/use-theme';
 import { commonText } from '../../i18n/common';
 import { valuesText } from '../../i18n/values';
+import { isLongAmount } from '../../lib/amounts';
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { IconRing } from '../ui/IconRing';
@@ -24,9 +25,6 @@ const MARKET_ICONS: Record<Market, IconName> = {
   wholesale: 'hammer-outline',
   tradein: 'swap-horizontal',
 };
-
-/** Longer figures take the smaller display size. */
-const MAX_HERO_LENGTH = '$999,999'.length;
 
 interface HeroCardProps {
   /** Null while the mileage is invalid. */
@@ -41,7 +39,7 @@ interface HeroCardProps {
 export function HeroCard({ valuation, figureKey, caption, children }: HeroCardProps): ReactNode {
   const isNarrow = useIsNarrow();
   const total = valuation && getMatrix(valuation, figureKey).total;
-  const figure = total === null ? null : formatDollars(total);
+
   return (
     <Card style={styles.card}>
       <View style={[layout.row, layout.stack]}>
@@ -51,12 +49,12 @@ export function HeroCard({ valuation, figureKey, caption, children }: HeroCardPr
             {formatFigureKey(figureKey)}
           </Text>
           <View testID="hero-figure" style={styles.figure}>
-            {figure === null ? (
+            {total === null ? (
               <Text variant="title" tone="muted">
                 {valuation ? commonText.noValue : valuesText.checkMileage}
               </Text>
             ) : (
-              <Text variant={figure.length > MAX_HERO_LENGTH ? 'display' : 'hero'}>{figure}</Text>
+              <Text variant={isLongAmount(total) ? 'display' : 'hero'}>{formatDollars(total)}</Text>
             )}
           </View>
           {valuation?.isMileageIgnored && (
