@@ -11,10 +11,10 @@ const routes = require.context('./app', true, /\.tsx$/);
 
 /** The whole app. Each entry point renders it with that entry's adapters. */
 export function AppRoot({ adapters }: { adapters: Adapters }): ReactNode {
-  const { queryClient, services, error, retry } = useStartup(adapters);
+  const { queryClient, services, error, retryStartup } = useStartup(adapters);
   return (
     <AppFrame>
-      {!services && error !== null && <FailureScreen error={error} onRetry={retry} />}
+      {!services && error !== null && <FailureScreen error={error} onRetry={retryStartup} />}
       {services && (
         <AppServicesContext value={services}>
           <QueryClientProvider client={queryClient}>

@@ -26,12 +26,12 @@ function createEntry({ base = 10_000, ...overrides } = {}) {
 
 const NO_INPUTS = { mileage: null, state: 'US', optionCodes: [] };
 
-function calculate(inputs, entry) {
+function calculateTestMatrix(inputs, entry) {
   return calculateMatrix(createEntry(entry), { ...NO_INPUTS, ...inputs }, WHOLESALE_AVERAGE);
 }
 
 function findLine(kind, inputs, entry) {
-  return calculate(inputs, entry).lines.find((line) => line.kind === kind);
+  return calculateTestMatrix(inputs, entry).lines.find((line) => line.kind === kind);
 }
 
 describe('mileage line', () => {
@@ -83,15 +83,15 @@ describe('region line', () => {
 
 describe('total', () => {
   it('includes signed option amounts', () => {
-    expect(calculate({ optionCodes: ['roof', 'manual'] }).total).toBe(9800);
+    expect(calculateTestMatrix({ optionCodes: ['roof', 'manual'] }).total).toBe(9800);
   });
 
   it('ignores standard and unknown options', () => {
-    expect(calculate({ optionCodes: ['leather', 'unknown'] }).total).toBe(10_000);
+    expect(calculateTestMatrix({ optionCodes: ['leather', 'unknown'] }).total).toBe(10_000);
   });
 
   it('counts a repeated option code once', () => {
-    expect(calculate({ optionCodes: ['roof', 'roof'] }).total).toBe(10_400);
+    expect(calculateTestMatrix({ optionCodes: ['roof', 'roof'] }).total).toBe(10_400);
   });
 
   it('is floored by a minimum-value line', () => {
@@ -99,7 +99,7 @@ describe('total', () => {
   });
 
   it('is null for an unpublished figure', () => {
-    expect(calculate({ optionCodes: ['roof'] }, { base: null })).toMatchObject({
+    expect(calculateTestMatrix({ optionCodes: ['roof'] }, { base: null })).toMatchObject({
       lines: [],
       total: null,
     });

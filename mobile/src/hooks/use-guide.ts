@@ -7,6 +7,7 @@ import {
   createGuideQuery,
   createModelEntriesQuery,
   createModelsQuery,
+  createNameplatesQuery,
 } from '../services/guide-queries';
 import { useAppServices } from './use-services';
 
@@ -20,7 +21,7 @@ export function useGuideQuery<Data>(
 }
 
 export function useNameplates(): UseQueryResult<readonly Nameplate[]> {
-  return useGuideQuery(['nameplates'], (guide) => guide.listNameplates());
+  return useQuery(createNameplatesQuery(useAppServices().guide));
 }
 
 export function useModels(year: number, make: string): UseQueryResult<ModelSummary[]> {

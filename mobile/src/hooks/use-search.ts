@@ -1,9 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { buildSearchIndex, type SearchIndex } from '../lib/search/search-index';
-import { useGuideQuery } from './use-guide';
+import { createNameplatesQuery } from '../services/guide-queries';
+import { useAppServices } from './use-services';
 
+/** Shares the drilldown's query, so that Browse opens with its years already loaded. */
 export function useSearchIndex(): UseQueryResult<SearchIndex> {
-  return useGuideQuery(['searchIndex'], async (guide) =>
-    buildSearchIndex(await guide.listNameplates()),
-  );
+  return useQuery({ ...createNameplatesQuery(useAppServices().guide), select: buildSearchIndex });
 }

@@ -9,7 +9,7 @@ interface Startup {
   queryClient: QueryClient;
   services: AppServices | null;
   error: unknown;
-  retry: () => void;
+  retryStartup: () => void;
 }
 
 /** Opens the databases and restores the session. */
@@ -29,10 +29,10 @@ export function useStartup(adapters: Adapters): Startup {
   }, [adapters, queryClient]);
   useEffect(openServices, [openServices]);
 
-  function retry(): void {
+  function retryStartup(): void {
     setError(null);
     openServices();
   }
 
-  return { queryClient, services, error, retry };
+  return { queryClient, services, error, retryStartup };
 }

@@ -1,4 +1,5 @@
 import type { GuideEntry } from '@laneworth/core/valuation';
+import type { Nameplate } from '@laneworth/core/vehicles';
 import type { GuideReader, ModelSummary } from './guide/guide-types';
 import { GUIDE_QUERY_SCOPE } from './query-client';
 
@@ -20,6 +21,10 @@ export function createGuideQuery<Data>(
     staleTime: Infinity,
     structuralSharing: false,
   };
+}
+
+export function createNameplatesQuery(guide: GuideReader): GuideQuery<readonly Nameplate[]> {
+  return createGuideQuery(['nameplates'], () => guide.listNameplates());
 }
 
 export function createModelsQuery(
