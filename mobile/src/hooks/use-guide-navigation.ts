@@ -14,6 +14,7 @@ import {
   createModelEntriesQuery,
   createModelsQuery,
 } from '../services/guide-queries';
+import { GUIDE_QUERY_SCOPE } from '../services/query-client';
 import { useAppServices } from './use-services';
 
 // These put a screen's data in the cache before they navigate, so that its first frame is complete.
@@ -47,10 +48,10 @@ export function useEntryOpener(): (
   const queryClient = useQueryClient();
 
   return (entry, target) => {
-    const { queryKey } = createEntryQuery(guide, entry.style.id);
-    queryClient.setQueryData(queryKey, entry);
-    // A sync may have replaced `entry` since its list was read, so the screen reads it again.
-    void queryClient.invalidateQueries({ queryKey });
+    // A sync may just have replaced `entry`, in which case its list is being read again.
+    if (queryClient.isFetching({ queryKey: [GUIDE_QUERY_SCOPE] }) === 0) {
+      queryClient.setQueryData(createEntryQuery(guide, entry.style.id).queryKey, entry);
+    }
     Keyboard.dismiss();
     pushRoute(createValuesHref({ ...target, styleId: entry.style.id }));
   };

@@ -1,6 +1,15 @@
-import { addCalendarDays, type CalendarDate, formatCalendarDate } from '@laneworth/core/calendar';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  countDaysBetween,
+  formatCalendarDate,
+  toCalendarDate,
+} from '@laneworth/core/calendar';
 import { scaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { parseISO } from 'date-fns/parseISO';
 import { formatAxisDollars } from './amounts';
 import type { TrendPoint, TrendSummary } from './trend';
 
@@ -33,16 +42,18 @@ function listDateTicks(
   maxTickCount: number,
 ): { label: string; dayIndex: number }[] {
   const isMonthly = dayCount >= MIN_DAYS_FOR_MONTH_TICKS;
-  const dates = Array.from({ length: dayCount + 1 }, (_, dayIndex) => ({
-    dayIndex,
-    date: addCalendarDays(firstDate, dayIndex),
-  }));
-  const candidates = isMonthly ? dates.filter(({ date }) => date.endsWith('-01')) : dates;
+  const interval = {
+    start: parseISO(firstDate),
+    end: parseISO(addCalendarDays(firstDate, dayCount)),
+  };
+  const candidates = (isMonthly ? eachMonthOfInterval(interval) : eachDayOfInterval(interval))
+    .map(toCalendarDate)
+    .filter((date) => date >= firstDate);
   const stride = Math.ceil(candidates.length / maxTickCount);
   return candidates
     .filter((_, index) => index % stride === 0)
-    .map(({ date, dayIndex }) => ({
-      dayIndex,
+    .map((date) => ({
+      dayIndex: countDaysBetween(firstDate, date),
       label: formatCalendarDate(date, isMonthly ? 'MMM' : 'MMM d'),
     }));
 }

@@ -2,6 +2,7 @@ import { addCalendarDays } from '@laneworth/core/calendar';
 import { WHOLESALE_AVERAGE } from '@laneworth/core/valuation';
 import { expect, it } from 'vitest';
 import { buildTrendSegments, getMovement, summarizeTrend } from './trend';
+import { buildTrendGeometry } from './trend-geometry';
 
 /** `amountsByDay` maps a day offset to that day's amount. */
 function createHistory(amountsByDay) {
@@ -51,4 +52,15 @@ it.each([
   [{ 0: null, 30: 900 }, null],
 ])('gives %j a 30-day movement of %j', (amountsByDay, expected) => {
   expect(getMovement(createHistory(amountsByDay), WHOLESALE_AVERAGE, 30)).toBe(expected);
+});
+
+it.each([
+  [{ 10: 900, 100: 800 }, ['Feb', 'Mar', 'Apr']],
+  [{ 0: 900, 2: 800 }, ['Jan 1', 'Jan 2', 'Jan 3']],
+  [{ 0: 900 }, ['Jan 1']],
+])('labels the date axis of %j with %j', (amountsByDay, expected) => {
+  const segments = buildSegments(amountsByDay);
+  const plot = { left: 0, right: 300, top: 0, bottom: 200 };
+  const { xTicks } = buildTrendGeometry(segments, summarizeTrend(segments.flat()), plot);
+  expect(xTicks.map(({ label }) => label)).toEqual(expected);
 });

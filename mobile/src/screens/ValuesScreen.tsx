@@ -1,7 +1,7 @@
 import { formatDollars } from '@laneworth/core/format';
 import { calculateValuation, getMatrix, type GuideEntry } from '@laneworth/core/valuation';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SaveFooter } from '../components/q-list/SaveFooter';
 import { Badge } from '../components/ui/Badge';
@@ -24,6 +24,7 @@ import { ValuationFields } from '../components/values/ValuationFields';
 import { EntryGate } from '../components/vehicle/EntryGate';
 import { SampleBadge, ValueDateBadge } from '../components/vehicle/ValueBadges';
 import { VehicleIdentity } from '../components/vehicle/VehicleIdentity';
+import { useIsPastFirstFrame } from '../hooks/use-first-frame';
 import { useLookupRecorder } from '../hooks/use-history';
 import { usePreference } from '../hooks/use-preferences';
 import { useValuationForm } from '../hooks/use-valuation-form';
@@ -43,8 +44,7 @@ function VehicleValues({ entry, target }: { entry: GuideEntry; target: ValuesTar
   const [figureKey, setFigureKey] = usePreference('figureKey');
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [isHeroHidden, setIsHeroHidden] = useState(false);
-  // The figures paint first, and the controls under them one frame later.
-  const isPastFirstFrame = useDeferredValue(true, false);
+  const isPastFirstFrame = useIsPastFirstFrame();
   useLookupRecorder(style, vin, inputs);
 
   const valuation = useMemo(() => inputs && calculateValuation(entry, inputs), [entry, inputs]);

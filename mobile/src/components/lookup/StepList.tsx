@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
+import { useIsPastFirstFrame } from '../../hooks/use-first-frame';
 import { lookupText } from '../../i18n/lookup';
 import type { LookupStep } from '../../lib/lookup/path';
 import { NoMatches } from '../ui/NoMatches';
@@ -41,7 +42,8 @@ export function StepList<Item>({
   getKey,
   renderItem,
 }: StepListProps<Item>): ReactNode {
-  const renderedCount = Math.max(visibleItemCount, useDeferredValue(items.length, 0));
+  const deferredCount = useDeferredValue(useIsPastFirstFrame() ? items.length : 0);
+  const renderedCount = Math.max(visibleItemCount, deferredCount);
   const listRef = useRef<ScrollView>(null);
   const previousItemCount = useRef(items.length);
   useEffect(() => {
