@@ -5,9 +5,9 @@ import { CapturePanel } from '../../components/q-list/media/CapturePanel';
 import { DarkSurface } from '../../components/q-list/media/DarkSurface';
 import { GalleryButton } from '../../components/q-list/media/GalleryButton';
 import { SavedItemGate } from '../../components/q-list/saved/SavedItemGate';
+import { PermissionNotice } from '../../components/q-list/media/PermissionNotice';
 import { Button } from '../../components/ui/Button';
 import { MessageView } from '../../components/ui/MessageView';
-import { Notice } from '../../components/ui/Notice';
 import { navigateBack, PageScrollView, PushedPage } from '../../components/ui/Page';
 import { QueryView } from '../../components/ui/QueryView';
 import { useCaptureAccess } from '../../hooks/use-capture-access';
@@ -60,14 +60,7 @@ function Capture({ saved, kind }: { saved: SavedItem; kind: MediaKind }): ReactN
         onCameraError={() => setHasCameraFailed(true)}
       >
         {kind === 'video' && !hasMicrophone && (
-          <Notice tone="caution" message={mediaText.microphoneDenied}>
-            <Button
-              variant="plain"
-              size="small"
-              label={mediaText.openSettings}
-              onPress={openSettings}
-            />
-          </Notice>
+          <PermissionNotice message={mediaText.microphoneDenied} onOpenSettings={openSettings} />
         )}
       </CapturePanel>
     );

@@ -4,7 +4,8 @@ import { useGalleryImport, useMediaAdapters } from '../../../hooks/use-media';
 import { mediaText } from '../../../i18n/q-list';
 import type { SavedItem } from '../../../services/q-list/open-q-list';
 import { Button } from '../../ui/Button';
-import { ErrorNotice, Notice } from '../../ui/Notice';
+import { ErrorNotice } from '../../ui/Notice';
+import { PermissionNotice } from './PermissionNotice';
 
 interface GalleryButtonProps {
   saved: SavedItem;
@@ -35,14 +36,7 @@ export function GalleryButton({ saved, kind, onPicked }: GalleryButtonProps): Re
       />
       <ErrorNotice error={gallery.error} />
       {gallery.data === 'denied' && (
-        <Notice tone="caution" message={mediaText.galleryDenied}>
-          <Button
-            variant="plain"
-            size="small"
-            label={mediaText.openSettings}
-            onPress={openSettings}
-          />
-        </Notice>
+        <PermissionNotice message={mediaText.galleryDenied} onOpenSettings={openSettings} />
       )}
     </>
   );
