@@ -1,6 +1,7 @@
 import { findChromium } from '@laneworth/dev/chromium';
 import { chromium, expect, type Page } from '@playwright/test';
 import { getButton, getHeading } from '../e2e/support/actions';
+import { collectConsoleErrors } from '../e2e/support/console-errors';
 import { test as base } from '../e2e/support/fixtures';
 import type { TestServer } from '../support/test-server';
 import { addTestAdmin } from './test-admin';
@@ -8,9 +9,6 @@ import { addTestAdmin } from './test-admin';
 export const ADMIN_EMAIL = 'pat@operator.test';
 
 const DESK_VIEWPORT = { width: 1366, height: 900 };
-
-/** Chromium logs every refused or blocked request, which these tests cause on purpose. */
-const NETWORK_LOG_PATTERN = /^Failed to load resource/;
 
 export async function signInAsAdmin(page: Page, { mailbox }: TestServer) {
   await page.getByLabel('Work email').fill(ADMIN_EMAIL);
@@ -36,12 +34,8 @@ export const test = base.extend<{ backOffice: Page }>({
   backOffice: async ({ server }, use) => {
     const browser = await chromium.launch({ executablePath: findChromium() });
     const context = await browser.newContext({ baseURL: server.url, viewport: DESK_VIEWPORT });
-    // Violations of the Content Security Policy are console errors too.
     const consoleErrors: string[] = [];
-    context.on('weberror', (event) => consoleErrors.push(String(event.error())));
-    context.on('console', (message) => {
-      if (message.type() === 'error') consoleErrors.push(message.text());
-    });
+    collectConsoleErrors(context, consoleErrors);
 
     await addTestAdmin(server, ADMIN_EMAIL);
     const page = await context.newPage();
@@ -50,6 +44,6 @@ export const test = base.extend<{ backOffice: Page }>({
     await use(page);
 
     await browser.close();
-    expect(consoleErrors.filter((text) => !NETWORK_LOG_PATTERN.test(text))).toEqual([]);
+    expect(consoleErrors).toEqual([]);
   },
 });

@@ -7,6 +7,7 @@ import { startTestServer, type TestServer } from '../../support/test-server';
 import { createTestUser } from '../../support/test-users';
 import { launchPhoneBrowser, serveWebApp } from '../../support/web-app';
 import { signIn, waitForFirstSync } from './actions';
+import { collectConsoleErrors } from './console-errors';
 
 interface Fixtures {
   /** Published before the test starts. */
@@ -18,9 +19,6 @@ interface Fixtures {
   /** An approved user who is signed in on `page`, after a complete first sync. */
   dealer: Awaited<ReturnType<typeof createTestUser>>;
 }
-
-/** Chromium logs every refused or blocked request, which many tests cause on purpose. */
-const NETWORK_LOG_PATTERN = /^Failed to load resource/;
 
 export const test = base.extend<Fixtures>({
   guideData: [TEST_GUIDE, { option: true }],
@@ -44,11 +42,7 @@ export const test = base.extend<Fixtures>({
         ...options,
       });
       contexts.push(context);
-      context.on('weberror', (event) => consoleErrors.push(String(event.error())));
-      context.on('console', (message) => {
-        if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text()))
-          consoleErrors.push(message.text());
-      });
+      collectConsoleErrors(context, consoleErrors);
       const [page] = context.pages();
       await page.goto('/');
       return page;
